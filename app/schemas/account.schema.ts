@@ -10,11 +10,15 @@ import { z } from 'zod'
 /** A development server, on this device or on the Android emulator's host. */
 const LOCAL_HOST = /^(localhost|127(\.\d+){3}|\[::1\]|10\.0\.2\.2)(:\d+)?(\/|$)/
 
+const NOT_A_SERVER = 'Enter an address like vault.example.org'
+
 /** An address as people type or paste it, to the server's origin. */
 export const serverUrlSchema = z
 	.string()
 	.overwrite(typed => typed.replace(/\s/g, '').toLowerCase())
 	.min(1, { error: 'Enter your server’s address', abort: true })
+	// An e-mail address in this field would send the sign-in to its mail provider.
+	.regex(/^[^@]*$/, NOT_A_SERVER)
 	.overwrite(text =>
 		text.includes('://')
 			? text
@@ -23,7 +27,7 @@ export const serverUrlSchema = z
 	.pipe(
 		z.url({
 			protocol: /^https?$/,
-			error: 'Enter an address like vault.example.org'
+			error: NOT_A_SERVER
 		})
 	)
 	.transform(text => new URL(text).origin)

@@ -28,9 +28,18 @@ export const lineSchema = (what: string, max: number) =>
 			`A ${what} can have at most ${max} characters`
 		)
 
+/** An address copied from a mail program brings a name, a scheme or invisible marks along. */
+const bareAddress = (pasted: string) =>
+	pasted
+		.normalize('NFKC')
+		.replace(/\p{Cf}/gu, '')
+		.trim()
+		.replace(/^[^<>]*<([^<>]*)>$/, '$1')
+		.replace(/^mailto:/i, '')
+
 export const emailSchema = z
 	.string()
-	.trim()
+	.overwrite(bareAddress)
 	.toLowerCase()
 	.max(254, 'That e-mail address is too long')
 	.regex(

@@ -25,6 +25,7 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 	const discarding = new Set<string>()
 	const failures = new Map<string, number>()
 	let started = false
+	let wakes = 0
 
 	function pump() {
 		if (!started || store.getState().sync.diverged) return
@@ -55,6 +56,7 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 	function start(item: OutboxItem, sender: Sender<unknown>) {
 		const clientId = item.client_id
 		const abort = new AbortController()
+		const wakesAtStart = wakes
 		const onProgress = (fraction: number | null) =>
 			store.dispatch(
 				outboxSlice.actions.progressed({ clientId, fraction })
@@ -81,6 +83,9 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 			})
 			.finally(() => {
 				running.delete(clientId)
+				// What it was held for may have been decided while it ran.
+				if (wakes > wakesAtStart && !resting.get(clientId))
+					resting.delete(clientId)
 				onProgress(null)
 				pump()
 			})
@@ -129,10 +134,13 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 	}
 
 	function wake() {
+		wakes++
 		resting.forEach(timer => clearTimeout(timer))
 		resting.clear()
 		pump()
 	}
+
+	sync.onResume(wake)
 
 	return {
 		/** Tries every waiting item now. */

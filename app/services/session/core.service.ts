@@ -98,7 +98,6 @@ export async function openCore({
 		start() {
 			closers.push(
 				api.onReach(sync.setOnline),
-				sync.onResume(outbox.wake),
 				realtime.on('ready', sync.resume),
 				// While the socket is down, each attempt to reopen it also polls.
 				realtime.onDrop(() => sync.inBackground(sync.catchUp())),
