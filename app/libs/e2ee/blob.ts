@@ -1,0 +1,170 @@
+import {
+	CHUNK_BYTES,
+	type Context,
+	LIMITS,
+	chunkCount,
+	encodeContext,
+	sealedSize,
+	sha256Schema
+} from '@waxfold/protocol'
+import { z } from 'zod'
+
+import {
+	type ByteSource,
+	type Bytes,
+	fromBase64,
+	toBase64,
+	toHex
+} from '../bytes'
+import { createPacer } from '../pacer'
+import {
+	type CryptoService,
+	IV_BYTES,
+	KEY_BYTES,
+	TAG_BYTES
+} from './crypto.service'
+import { IntegrityError, checked } from './integrity'
+
+const HASH_BYTES = 32
+const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
+/** Chunks that are read at once, and handed to the ciphers together. */
+const BATCH = 8
+
+/** All that is needed to open one blob. */
+export const blobRefSchema = z.object({
+	key: z.base64(),
+	iv: z.base64().length(16),
+	/** SHA-256 of the plain chunks' SHA-256s. */
+	hash: sha256Schema,
+	size: z.int().nonnegative().max(LIMITS.fileBytes)
+})
+
+export type BlobRef = z.infer<typeof blobRefSchema>
+
+export interface BlobName {
+	part: 'blob' | 'thumbnail'
+	documentId: string
+	versionId: string
+}
+
+/** What sealing and opening share: each chunk's IV and context, and the running hash. */
+async function chunking(
+	crypto: CryptoService,
+	{ part, documentId, versionId }: BlobName,
+	ref: Omit<BlobRef, 'hash'>
+) {
+	const count = chunkCount(ref.size)
+	const iv = fromBase64(ref.iv)
+	const hashes = new Uint8Array(count * HASH_BYTES)
+	const context: Context = [part, documentId, versionId]
+	const more = encodeContext([...context, 'more'])
+	const last = encodeContext([...context, 'last'])
+	const pause = createPacer()
+
+	return {
+		key: await checked(part, () => crypto.aesKey(fromBase64(ref.key))),
+		contextOf: (index: number) => (index === count - 1 ? last : more),
+
+		/** The index is XORed, big-endian, into the last four bytes. */
+		ivOf(index: number) {
+			const own = iv.slice()
+			const view = new DataView(own.buffer)
+			view.setUint32(IV_BYTES - 4, view.getUint32(IV_BYTES - 4) ^ index)
+			return own
+		},
+
+		hashChunk: async (index: number, plain: Bytes) =>
+			hashes.set(await crypto.sha256(plain), index * HASH_BYTES),
+		hash: async () => toHex(await crypto.sha256(hashes)),
+
+		async *map<T>(
+			source: ByteSource,
+			step: number,
+			work: (chunk: Bytes, index: number) => Promise<T>
+		) {
+			for (let first = 0; first < count; first += BATCH) {
+				const offset = first * step
+				const bytes = await source.read(offset, BATCH * step)
+				if (
+					bytes.length !==
+					Math.min(BATCH * step, source.size - offset)
+				)
+					throw new Error('the file changed while it was being read')
+				yield* await Promise.all(
+					Array.from(
+						{ length: Math.min(BATCH, count - first) },
+						(_, at) =>
+							work(
+								bytes.subarray(at * step, (at + 1) * step),
+								first + at
+							)
+					)
+				)
+				await pause()
+			}
+		}
+	}
+}
+
+/** Seals a file under a fresh key, and hands the sealed chunks to `store` as they come. */
+export async function sealBlob(
+	crypto: CryptoService,
+	name: BlobName,
+	file: ByteSource,
+	store: (chunks: AsyncIterable<Bytes>) => Promise<unknown>
+): Promise<BlobRef> {
+	const ref = {
+		key: toBase64(crypto.random(KEY_BYTES)),
+		iv: toBase64(crypto.random(IV_BYTES)),
+		size: file.size
+	}
+	const blob = await chunking(crypto, name, ref)
+	await store(
+		blob.map(file, CHUNK_BYTES, async (plain, index) => {
+			const [sealed] = await Promise.all([
+				crypto.aesEncrypt(
+					blob.key,
+					blob.ivOf(index),
+					blob.contextOf(index),
+					plain
+				),
+				blob.hashChunk(index, plain)
+			])
+			return sealed
+		})
+	)
+	return { ...ref, hash: await blob.hash() }
+}
+
+/** Hands out nothing until every tag and the hash have been checked. */
+export async function openBlob(
+	crypto: CryptoService,
+	name: BlobName,
+	ref: BlobRef,
+	sealed: ByteSource
+): Promise<Bytes> {
+	if (sealed.size !== sealedSize(ref.size))
+		throw new IntegrityError('The blob has the wrong size')
+	const blob = await chunking(crypto, name, ref)
+	const chunks = blob.map(
+		sealed,
+		SEALED_CHUNK_BYTES,
+		async (chunk, index) => {
+			const plain = await checked(name.part, () =>
+				crypto.aesDecrypt(
+					blob.key,
+					blob.ivOf(index),
+					blob.contextOf(index),
+					chunk
+				)
+			)
+			await blob.hashChunk(index, plain)
+			return { plain, offset: index * CHUNK_BYTES }
+		}
+	)
+	const whole = new Uint8Array(ref.size)
+	for await (const { plain, offset } of chunks) whole.set(plain, offset)
+	if ((await blob.hash()) !== ref.hash)
+		throw new IntegrityError('The blob has the wrong hash')
+	return whole
+}
