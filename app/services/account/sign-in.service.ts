@@ -93,6 +93,9 @@ export function createSignIn(gate: Gate) {
 			})
 		},
 
+		/** From the lock, to fetch a passphrase that was changed on another device. Nothing is erased. */
+		signInAgain: () => gate.close('signedOut'),
+
 		/** Erases this device, unsent work included. It works offline and behind the lock. */
 		async signOut() {
 			if (gate.session() || gate.device.get().new_sign_in) {
