@@ -5,9 +5,15 @@ import type { Pixels } from './detect/detect-page'
  * below becomes black, `white` and above white, and `gamma` deepens what lies between.
  */
 export const TONES = {
-	colour: { grey: false, sharpen: 0.25, black: 0.12, white: 0.9, gamma: 1.4 },
-	grey: { grey: true, sharpen: 0.25, black: 0.15, white: 0.9, gamma: 1.5 },
-	bw: { grey: true, sharpen: 0.4, black: 0.62, white: 0.82, gamma: 1 }
+	colour: {
+		grey: false,
+		sharpen: 0.25,
+		black: 0.08,
+		white: 0.92,
+		gamma: 1.6
+	},
+	grey: { grey: true, sharpen: 0.25, black: 0.1, white: 0.92, gamma: 1.7 },
+	bw: { grey: true, sharpen: 0.4, black: 0.66, white: 0.86, gamma: 1 }
 }
 
 export type Filter = 'photo' | keyof typeof TONES

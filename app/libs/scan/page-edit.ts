@@ -1,6 +1,14 @@
 import type { Detection } from './detect/detect-page'
 import type { Filter } from './filters'
-import { type Quad, type Size, mapQuad, pageSize, rectQuad } from './geometry'
+import {
+	type Quad,
+	type Size,
+	homography,
+	mapQuad,
+	pageSize,
+	project,
+	rectQuad
+} from './geometry'
 
 export type CropShape = 'auto' | 'corners' | 'rectangle' | 'whole'
 
@@ -16,10 +24,26 @@ export interface PageEdit {
 
 export const WHOLE_PHOTO = rectQuad({ width: 1, height: 1 })
 
+/** About a millimetre of an A4 page, where paper that is not quite flat would show the desk. */
+const RIM = 0.005
+
+export const autoCorners = ({ corners }: Detection) =>
+	mapQuad(WHOLE_PHOTO, ({ x, y }) =>
+		project(homography(corners), {
+			x: Math.abs(x - RIM),
+			y: Math.abs(y - RIM)
+		})
+	)
+
 /** Only a page that was surely found is cropped and cleaned unasked. */
-export const firstEdit = ({ verdict, corners }: Detection): PageEdit =>
-	verdict === 'sure'
-		? { shape: 'auto', corners, turns: 0, filter: 'colour' }
+export const firstEdit = (found: Detection): PageEdit =>
+	found.verdict === 'sure'
+		? {
+				shape: 'auto',
+				corners: autoCorners(found),
+				turns: 0,
+				filter: 'colour'
+			}
 		: { shape: 'whole', corners: WHOLE_PHOTO, turns: 0, filter: 'photo' }
 
 export const inPixels = (corners: Quad, { width, height }: Size) =>
