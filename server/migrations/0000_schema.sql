@@ -1,0 +1,113 @@
+CREATE TABLE "blobs" (
+	"key" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"size_bytes" integer NOT NULL,
+	"sha256" text,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_secrets" (
+	"purpose" text NOT NULL,
+	"subject" text NOT NULL,
+	"hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_time_secrets_purpose_subject_pk" PRIMARY KEY("purpose","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "pin_lists" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"sealed" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "retired_identities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"public_key" text NOT NULL,
+	"signing_key" text NOT NULL,
+	"wrapped_private_key" text NOT NULL,
+	"kdf_salt" text NOT NULL,
+	"kdf_iterations" integer NOT NULL,
+	"pins_revision" integer,
+	"pins" text,
+	"retired_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"pending_password_hash" text,
+	"password_reset_at" timestamp (3) with time zone,
+	"public_key" text NOT NULL,
+	"signing_key" text NOT NULL,
+	"wrapped_private_key" text NOT NULL,
+	"kdf_salt" text NOT NULL,
+	"kdf_iterations" integer NOT NULL,
+	"keys_revision" integer DEFAULT 1 NOT NULL,
+	"read_receipts" boolean DEFAULT true NOT NULL,
+	"unread_mail" boolean DEFAULT true NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "admissions" (
+	"email" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"owner_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL,
+	CONSTRAINT "blocks_owner_id_blocked_user_id_pk" PRIMARY KEY("owner_id","blocked_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"owner_id" uuid NOT NULL,
+	"contact_user_id" uuid NOT NULL,
+	"fingerprint_verified" boolean DEFAULT false NOT NULL,
+	"added_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "contacts_owner_id_contact_user_id_pk" PRIMARY KEY("owner_id","contact_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"email" text NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_email_inviter_id_pk" PRIMARY KEY("email","inviter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"generation" integer NOT NULL,
+	"refresh_hash" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"refreshed_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "blobs" ADD CONSTRAINT "blobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_lists" ADD CONSTRAINT "pin_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retired_identities" ADD CONSTRAINT "retired_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_contact_user_id_users_id_fk" FOREIGN KEY ("contact_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "blobs_owner_id_index" ON "blobs" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "blobs_expires_at_index" ON "blobs" USING btree ("expires_at") WHERE "blobs"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "retired_identities_user_id_index" ON "retired_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "contacts_contact_user_id_index" ON "contacts" USING btree ("contact_user_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");
