@@ -12,43 +12,56 @@ export const isPinned = (pins: PinList, person: KeyedPerson | undefined) =>
 	person !== undefined &&
 	['accepted', 'earlier'].includes(trustOf(pins, person))
 
+type Step = Pick<Epoch, 'members' | 'signer_id'>
+
+/** A key never accepted, or a retired one that comes back after its successor. */
+function isDoubtful(pins: PinList, person: KeyedPerson, past: readonly Step[]) {
+	const pin = pins[person.id]
+	const trust = trustOf(pins, person)
+	return trust === 'earlier' && pin && pin.fingerprint !== person.fingerprint
+		? past.some(step => lists(step, pin))
+		: trust === 'changed'
+}
+
 /**
  * The keys that the last epoch lists or follows from, and that the user has not
  * accepted, oldest first. Nothing is sent while there are any.
  */
 export function unacceptedKeys(
-	chain: readonly Omit<Epoch, 'hash' | 'key'>[],
+	chain: readonly Step[],
 	pins: PinList,
 	me: KeyedPerson
 ) {
-	// An identity starts with an empty pin list, so it cannot judge what came before it.
-	const start = chain.findIndex(epoch => lists(epoch, me))
 	const doubts = new Map<string, { person: KeyedPerson; added: boolean }>()
-	const nameOf = (person: KeyedPerson) => `${person.id}/${person.fingerprint}`
+	const past: Step[] = []
+	for (const step of chain) {
+		// An identity starts with an empty pin list, so it cannot judge what came before it.
+		if (past.length === 0 && !lists(step, me)) continue
+		const [owner] = step.members
 
-	chain.forEach((epoch, index) => {
-		if (start < 0 || index < start) return
-		const [owner] = epoch.members
-		const ownerSigned = owner?.id === epoch.signer_id
 		// Whoever a doubted key added stays behind, so removing that key clears nothing.
-		if (ownerSigned && isPinned(pins, owner))
+		if (
+			owner?.id === step.signer_id &&
+			isPinned(pins, owner) &&
+			!isDoubtful(pins, owner, past)
+		)
 			for (const [name, { person, added }] of doubts)
-				if (!added && absentFrom(epoch.members, [person]).length > 0)
+				if (!added && !step.members.some(({ id }) => id === person.id))
 					doubts.delete(name)
 
-		const newcomers = absentFrom(
-			chain[index - 1]?.members ?? [],
-			epoch.members
-		)
-		for (const person of epoch.members)
-			if (person.id !== me.id && trustOf(pins, person) === 'changed')
-				doubts.set(nameOf(person), {
-					person,
-					added:
-						doubts.get(nameOf(person))?.added === true ||
-						(person === owner && newcomers.length > 0)
-				})
-	})
+		for (const person of step.members) {
+			if (person.id === me.id || !isDoubtful(pins, person, past)) continue
+			const name = `${person.id}/${person.fingerprint}`
+			const adds =
+				person.id === step.signer_id &&
+				absentFrom(past.at(-1)?.members ?? [], step.members).length > 0
+			doubts.set(name, {
+				person,
+				added: adds || doubts.get(name)?.added === true
+			})
+		}
+		past.push(step)
+	}
 	return [...doubts.values()].map(doubt => doubt.person)
 }
 
