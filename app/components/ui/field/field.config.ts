@@ -1,0 +1,20 @@
+import type { TextInputProps } from 'react-native'
+
+const VERBATIM = {
+	autoCapitalize: 'none',
+	autoCorrect: false,
+	spellCheck: false
+} as const
+const SECRET = { ...VERBATIM, secureTextEntry: true }
+
+export const FIELD_KINDS = {
+	// A browser would keep what is typed, unencrypted, to suggest it later.
+	text: { autoComplete: 'off' },
+	name: { autoComplete: 'name', autoCapitalize: 'words' },
+	email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
+	address: { ...VERBATIM, inputMode: 'url', autoComplete: 'off' },
+	code: { ...VERBATIM, inputMode: 'numeric', autoComplete: 'one-time-code' },
+	password: { ...SECRET, autoComplete: 'current-password' },
+	newPassword: { ...SECRET, autoComplete: 'new-password' },
+	secret: { ...SECRET, autoComplete: 'off' }
+} satisfies Record<string, TextInputProps>

@@ -1,0 +1,33 @@
+import { View } from 'react-native'
+
+import { cn } from '@/utils/cn'
+
+interface ProgressBarProps {
+	label: string
+	/** From 0 to 1. */
+	value: number
+	className?: string
+}
+
+export function ProgressBar({ label, value, className }: ProgressBarProps) {
+	const percent = Math.round(100 * Math.min(1, Math.max(0, value)))
+	return (
+		<View
+			accessible
+			role='progressbar'
+			aria-label={label}
+			aria-valuemin={0}
+			aria-valuemax={100}
+			aria-valuenow={percent}
+			className={cn(
+				'h-1 overflow-hidden rounded-full bg-line',
+				className
+			)}
+		>
+			<View
+				className='h-full rounded-full bg-brand'
+				style={{ width: `${percent}%` }}
+			/>
+		</View>
+	)
+}

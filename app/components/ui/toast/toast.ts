@@ -1,0 +1,34 @@
+import { AccessibilityInfo } from 'react-native'
+import Toast from 'react-native-toast-message'
+
+import { describeError } from '@/services/api/error.api'
+
+export interface ToastContent {
+	message: string
+	detail?: string
+	action?: { label: string; onPress: () => unknown }
+	isError?: boolean
+}
+
+const BRIEF_MS = 4000
+const LONG_MS = 8000
+
+function show(content: ToastContent) {
+	AccessibilityInfo.announceForAccessibility(content.message)
+	Toast.show({
+		props: content,
+		visibilityTime: content.action || content.isError ? LONG_MS : BRIEF_MS
+	})
+}
+
+export const toast = {
+	show: (message: string, more?: Pick<ToastContent, 'detail' | 'action'>) =>
+		show({ message, ...more }),
+
+	/** Takes the words to show, or whatever was thrown. */
+	error: (error: unknown) =>
+		show({
+			message: typeof error === 'string' ? error : describeError(error),
+			isError: true
+		})
+}

@@ -1,0 +1,57 @@
+import {
+	type InitialState,
+	type LinkingOptions,
+	type ParamListBase,
+	findFocusedRoute,
+	getPathFromState,
+	getStateFromPath
+} from '@react-navigation/native'
+
+import { ROUTES, TABS } from './routes.data'
+import { BASE } from './stacks'
+
+const FLAT = {
+	path: 'app',
+	screens: Object.fromEntries([
+		...TABS.map(({ name, path }) => [name, { path }] as const),
+		...Object.entries(ROUTES).map(
+			([name, { path, parse }]) => [name, { path, parse }] as const
+		)
+	])
+}
+
+/** An address names one screen, which opens over the list of the tab that its path begins with. */
+export function placeAt(path: string) {
+	const tab = TABS.find(tab => path.startsWith(`/app/${tab.path}`)) ?? TABS[0]
+	const stacked = (getStateFromPath(path, FLAT)?.routes ?? [])
+		.filter(({ name }) => name in ROUTES)
+		.map(({ name, params }) => ({ name, params }))
+	return {
+		routes: [
+			{ name: tab.name, state: { routes: [{ name: BASE }, ...stacked] } }
+		]
+	}
+}
+
+export function pathOf(place: InitialState) {
+	const top = findFocusedRoute(place)
+	const tab = place.routes[place.index ?? 0] ?? TABS[0]
+	const route =
+		top && top.name in ROUTES
+			? { name: top.name, params: top.params }
+			: { name: tab.name }
+	return getPathFromState({ routes: [route] }, FLAT)
+}
+
+/** The part of a web address or a phone's deep link from /app on. A share's signal has none. */
+export const appPathIn = (url: string | null) =>
+	/^(?:https?:\/\/[^/]+|[\w+.-]+:\/*)\/(app\/[^#]*)/
+		.exec(url ?? '')?.[1]
+		?.replace(/^/, '/')
+
+export const linking: LinkingOptions<ParamListBase> = {
+	prefixes: ['waxfold://'],
+	filter: url => appPathIn(url) !== undefined,
+	getStateFromPath: path => placeAt(path.replace(/^\/*/, '/')),
+	getPathFromState: pathOf
+}
