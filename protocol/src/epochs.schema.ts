@@ -95,8 +95,8 @@ function stepFault(before: EpochLink, epoch: EpochLink) {
 		epoch.after < before.after
 	)
 		return 'it does not follow the record before it'
-	if (!before.members.some(member => member.id === epoch.signer_id))
-		return 'its signer was not a member'
+	const rank = before.members.findIndex(({ id }) => id === epoch.signer_id)
+	if (rank < 0) return 'its signer was not a member'
 
 	const gone = absentFrom(epoch.members, before.members)
 	const staying = absentFrom(gone, before.members)
@@ -105,8 +105,9 @@ function stepFault(before: EpochLink, epoch: EpochLink) {
 		return member?.id === id && member.email === email
 	})
 	if (!keepsOrder) return 'it changes the order of the members'
-	if (!epoch.removed.every(id => gone.some(member => member.id === id)))
-		return 'it removes someone who stays or never was a member'
+	const removable = absentFrom(epoch.members, before.members.slice(rank))
+	if (!epoch.removed.every(id => removable.some(member => member.id === id)))
+		return 'it removes someone whom its signer cannot remove'
 	const needsOwner =
 		epoch.members.length > staying.length || epoch.removed.length > 0
 	return needsOwner && epoch.signer_id !== epoch.members[0]?.id

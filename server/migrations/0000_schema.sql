@@ -96,6 +96,60 @@ CREATE TABLE "sign_ins" (
 	"refreshed_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"key_epoch" integer NOT NULL,
+	"silent" boolean NOT NULL,
+	"kind" text DEFAULT 'text' NOT NULL,
+	"document_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"iv" text NOT NULL,
+	"ciphertext" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "messages_thread_id_number_pk" PRIMARY KEY("thread_id","number"),
+	CONSTRAINT "messages_sender_id_client_id_unique" UNIQUE("sender_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_epochs" (
+	"thread_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"hash" text NOT NULL,
+	"after" integer NOT NULL,
+	"member_ids" uuid[] NOT NULL,
+	"record" text NOT NULL,
+	CONSTRAINT "thread_epochs_thread_id_number_pk" PRIMARY KEY("thread_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"wrapped_thread_key" text NOT NULL,
+	"key_epoch" integer NOT NULL,
+	"first_epoch" integer NOT NULL,
+	"invited_by" uuid,
+	"muted" boolean DEFAULT false NOT NULL,
+	"last_read" integer NOT NULL,
+	"last_read_at" timestamp (3) with time zone,
+	"last_receipt" integer DEFAULT 0 NOT NULL,
+	"mailed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text,
+	"owner_id" uuid,
+	"last_epoch" integer DEFAULT 0 NOT NULL,
+	"key_epoch" integer DEFAULT 0 NOT NULL,
+	"last_number" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "blobs" ADD CONSTRAINT "blobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_lists" ADD CONSTRAINT "pin_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retired_identities" ADD CONSTRAINT "retired_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -105,9 +159,14 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_contact_user_id_users_id_fk" FOREIGN KEY ("contact_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_epochs" ADD CONSTRAINT "thread_epochs_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blobs_owner_id_index" ON "blobs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blobs_expires_at_index" ON "blobs" USING btree ("expires_at") WHERE "blobs"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "retired_identities_user_id_index" ON "retired_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "contacts_contact_user_id_index" ON "contacts" USING btree ("contact_user_id");--> statement-breakpoint
-CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");
+CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");

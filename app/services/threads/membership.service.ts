@@ -32,19 +32,21 @@ export function createMembership(
 	const write = (id: string, step: () => Promise<unknown>) =>
 		whileStale(() => epochs.attempt(id, step))
 
+	async function carryOut(
+		clientId: string,
+		{ thread_id: id, add, name }: GroupChange
+	) {
+		const { chain, left } = threads.get(id)
+		if (chain.some(epoch => epoch.client_id === clientId)) return
+		// Someone who comes back joins at the end, so a record must first say that they left.
+		const returns = add?.some(person => left.includes(person.id))
+		if (returns || !(add ?? name)) await epochs.current(id)
+		if (add ?? name) await epochs.advance(id, { add, name, clientId })
+	}
+
 	outbox.define(groupJob, {
-		send: ({
-			client_id: clientId,
-			payload: { thread_id: id, add, name }
-		}) =>
-			write(id, () => {
-				const isDone = threads
-					.get(id)
-					.chain.some(epoch => epoch.client_id === clientId)
-				return (add ?? name) && !isDone
-					? epochs.advance(id, { add, name, clientId })
-					: epochs.current(id)
-			})
+		send: ({ client_id, payload }) =>
+			write(payload.thread_id, () => carryOut(client_id, payload))
 	})
 
 	outbox.define(rejoinJob, {
