@@ -1,24 +1,26 @@
 import { getAdapter } from 'axios'
 
 import { cryptoProvider } from './crypto/crypto'
-import { biometrics } from './device/biometrics.web'
+import { biometrics } from './device/biometrics'
 import { clipboard } from './device/clipboard'
-import { createInstanceGuard } from './device/instance.web'
-import { links } from './device/links.web'
-import { notifier } from './device/notifier.web'
+import { createInstanceGuard } from './device/instance'
+import { links } from './device/links'
+import { notifier } from './device/notifier'
 import { presence } from './device/presence'
-import { screenGuard } from './device/screen-guard.web'
-import { exporter } from './files/exporter.web'
-import { createIncomingFiles } from './files/incoming.web'
-import { filePicker } from './files/picker.web'
-import { connectivity } from './network/connectivity.web'
-import { homeServer } from './network/home-server.web'
+import { screenGuard } from './device/screen-guard'
+import { exporter } from './files/exporter'
+import { createIncomingFiles } from './files/incoming'
+import { filePicker } from './files/picker'
+import { createImaging } from './imaging/imaging'
+import { connectivity } from './network/connectivity'
+import { homeServer } from './network/home-server'
 import { openSocket } from './network/socket'
-import { transfer } from './network/transfer.web'
+import { transfer } from './network/transfer'
 import type { Platform } from './platform.interface'
-import { blobs } from './storage/blobs.web'
-import { deviceKey } from './storage/device-key.web'
-import { createRecords } from './storage/records.web'
+import { blobs } from './storage/blobs'
+import { deviceKey } from './storage/device-key'
+import { createRecords } from './storage/records'
+import { pdfThumbnail } from './viewer/pdf-thumbnail'
 
 /** Each import is the phone's `x.ts` or, in a browser, `x.web.ts`. */
 export const createPlatform = (): Platform => ({
@@ -41,5 +43,5 @@ export const createPlatform = (): Platform => ({
 	notifier,
 	screenGuard,
 	links,
-	imaging: { thumbnail: async () => null }
+	imaging: createImaging({ pdfThumbnail })
 })

@@ -1,0 +1,5 @@
+import type { InstanceGuard } from './device.interface'
+
+export const createInstanceGuard = (): InstanceGuard => ({
+	claim: async () => true
+})
