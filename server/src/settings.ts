@@ -35,7 +35,7 @@ const settingsSchema = z.object({
 	SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
 	MAIL_FROM: z.string().includes('@', 'expected an e-mail address'),
 
-	HOST: z.string().default('localhost'),
+	HOST: z.string().default('127.0.0.1'),
 	PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
 	TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
 	SIGNUP: signupSchema.prefault('open'),

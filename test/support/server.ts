@@ -1,9 +1,9 @@
 import { MIGRATIONS } from '../../dev/database'
 import { buildApp } from '../../server/src/app'
-import { applyMigrations } from '../../server/src/db/migrate'
+import { drain } from '../../server/src/drain'
 import { createLog } from '../../server/src/log'
-import { openServices } from '../../server/src/services'
 import { readSettings } from '../../server/src/settings'
+import { startUp } from '../../server/src/start-up'
 import { createSurroundings } from './surroundings'
 
 const ERROR_LEVEL = 50
@@ -15,7 +15,6 @@ export async function startServer(settings = {}) {
 		SWEEP_SECONDS: 86_400,
 		...settings
 	})
-	await applyMigrations(surroundings.env.DATABASE_URL, MIGRATIONS)
 
 	function write(line) {
 		server.logs.push(line)
@@ -43,8 +42,7 @@ export async function startServer(settings = {}) {
 			const { app, services } = server
 			if (!app) return
 			server.app = null
-			app.server.close().closeAllConnections()
-			await app.close()
+			await drain(app, 0)
 			await services.close()
 		},
 
@@ -53,9 +51,10 @@ export async function startServer(settings = {}) {
 			await server.halt()
 			server.configure(changes)
 			const settings = readSettings(server.env)
-			server.services = await openServices(
+			server.services = await startUp(
 				settings,
-				createLog(settings.LOG_LEVEL, { write })
+				createLog(settings.LOG_LEVEL, { write }),
+				MIGRATIONS
 			)
 			server.app = buildApp(server.services)
 			await server.app.listen({

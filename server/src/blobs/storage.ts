@@ -14,7 +14,7 @@ import type { Settings } from '../settings'
 import type { BlobStore, ByteStream } from './blob-store.interface'
 import * as ledger from './blobs.repository'
 
-const MEGABYTE = 1024 * 1024
+export const MEGABYTE = 1024 * 1024
 
 /** Leaves the request open if the store fails, so that it can still be answered. */
 async function* hashing(request: Readable, hash: Hash) {

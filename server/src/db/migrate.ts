@@ -7,6 +7,8 @@ import { connectionOptions } from './database'
 /** Servers that start together take turns. The lock ends with the connection. */
 export async function applyMigrations(url: string, migrationsFolder: string) {
 	const client = new pg.Client(connectionOptions(url))
+	// The query under way reports a lost connection.
+	client.on('error', () => {})
 	await client.connect()
 	try {
 		await client.query(`select pg_advisory_lock(hashtext('migrations'))`)

@@ -32,6 +32,12 @@ function uploadOf({ headers, raw, routeOptions }: FastifyRequest): ByteStream {
 	return { size, stream: raw }
 }
 
+export const requestSchemas = (route: Route) => ({
+	...(route.params && { params: route.params }),
+	...(route.query && { querystring: route.query }),
+	...(route.body && { body: route.body })
+})
+
 /** Registers one of the protocol's routes, with its access rule and its schemas. */
 export function serve<R extends Route>(
 	app: FastifyInstance,
@@ -45,9 +51,7 @@ export function serve<R extends Route>(
 		exposeHeadRoute: false,
 		onRequest: route.access === 'public' ? [] : app.admit(route.access),
 		schema: {
-			...(route.params && { params: route.params }),
-			...(route.query && { querystring: route.query }),
-			...(route.body && { body: route.body }),
+			...requestSchemas(route),
 			...(route.reply && { response: { 200: route.reply } })
 		},
 
