@@ -56,4 +56,6 @@ export interface HomeServer {
 	secure: boolean
 	/** A browser talks only to its own origin, so it opens another server's web client. */
 	openOther?: (url: string) => void
+	/** A browser downloads the rest of the web client, so that all of it works offline. */
+	keepClientOffline?: () => void
 }
