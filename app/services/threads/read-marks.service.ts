@@ -52,11 +52,12 @@ export function createReadMarks(
 	)
 
 	return {
-		/** The user has seen all that the device has of this thread. */
-		async markRead(id: string) {
+		/** The user has seen up to this number or, without one, all that the device has. */
+		async markRead(id: string, upTo = Infinity) {
 			const { last, read } = threads.get(id)
-			if (last.number <= (read[me.id] ?? 0)) return
-			const recount = await move(id, me.id, last.number)
+			const number = Math.min(upTo, last.number)
+			if (number <= (read[me.id] ?? 0)) return
+			const recount = await move(id, me.id, number)
 			threads.change(id, { read_unsent: true })
 			sync.inBackground(
 				report().then(async () => recount && threads.reload(id))
