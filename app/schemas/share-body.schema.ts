@@ -8,7 +8,7 @@ import {
 } from '@waxfold/protocol'
 import { z } from 'zod'
 
-import { countOf } from '@/utils/count-of'
+import { plural } from '@/utils/format'
 
 export const MAX_REQUEST_LINES = 50
 
@@ -78,10 +78,10 @@ export type CardBody = z.infer<(typeof shareBodySchemas)[number]>
 export function previewCard(body: CardBody): string {
 	switch (body.type) {
 		case 'share':
-			return `Shared ${countOf(body.documents.length, 'document')}`
+			return `Shared ${plural(body.documents.length, 'document')}`
 		case 'request':
-			return `Asked for ${countOf(body.lines.length, 'document')}`
+			return `Asked for ${plural(body.lines.length, 'document')}`
 		case 'answer':
-			return `Marked ${countOf(body.answer.lines.length, 'document')} as not applicable`
+			return `Marked ${plural(body.answer.lines.length, 'document')} as not applicable`
 	}
 }

@@ -14,6 +14,7 @@ import {
 } from './fields.schema'
 import { LIMITS } from './limits'
 import type { Route } from './route'
+import { newMessageSchema, storedMessageSchema } from './threads.schema'
 
 const WRITES_BYTES = 48_000_000
 
@@ -61,6 +62,19 @@ export const documentRoutes = {
 			client_id: clientIdSchema,
 			writes: documentWritesSchema
 		}),
+		bodyLimit: WRITES_BYTES
+	},
+	shareDocuments: {
+		method: 'POST',
+		path: '/threads/:id/shares',
+		access: 'user',
+		summary: 'Store a share’s keys and its card, both or neither',
+		params: idParamsSchema,
+		body: z.object({
+			message: newMessageSchema,
+			writes: documentWritesSchema
+		}),
+		reply: storedMessageSchema,
 		bodyLimit: WRITES_BYTES
 	},
 	deleteDocument: {

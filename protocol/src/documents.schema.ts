@@ -2,7 +2,6 @@ import { z } from 'zod'
 
 import {
 	base64Schema,
-	clientIdSchema,
 	countSchema,
 	idSchema,
 	lineSchema,
@@ -17,7 +16,7 @@ export const CHUNK_BYTES = 262_144
 const CHUNK_TAG_BYTES = 16
 
 export const MAX_THUMBNAIL_BYTES = 100_000
-export const MAX_HOLDERS = 1000
+const MAX_HOLDERS = 1000
 const MAX_RECORD_BYTES = 2_000_000
 
 /** An empty file is one empty chunk. */
@@ -93,12 +92,6 @@ export const documentWritesSchema = distinct(
 	'id'
 )
 
-/** What a 409 carries for a write that is already stored. */
-export const storedWriteSchema = z.object({
-	client_id: clientIdSchema,
-	document_ids: z.array(idSchema)
-})
-
 const holderRowSchema = z.object({
 	user_id: idSchema,
 	/** That of the holder's present identity. */
@@ -138,7 +131,7 @@ export const documentPageSchema = z.object({
 })
 
 export const documentEventSchemas = [
-	/** Someone shared documents with this user. */
+	/** Documents were shared through one of this user's threads. */
 	z.object({ type: z.literal('share.new') }),
 	/** Any other change to a document that this user holds or held. */
 	z.object({ type: z.literal('documents.changed') })

@@ -86,6 +86,81 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_email_inviter_id_pk" PRIMARY KEY("email","inviter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "document_changes" (
+	"user_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	CONSTRAINT "document_changes_user_id_document_id_pk" PRIMARY KEY("user_id","document_id")
+);
+--> statement-breakpoint
+CREATE TABLE "document_feeds" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"heads" bigint[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "document_keys" (
+	"document_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"wrapped_for" text,
+	"wrapped_key" text,
+	"signed_grant" text,
+	"shares" jsonb NOT NULL,
+	"permission" text NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"sweep_at" timestamp (3) with time zone,
+	"opened_version" integer DEFAULT 0 NOT NULL,
+	"opened_at" timestamp (3) with time zone,
+	"downloaded_at" timestamp (3) with time zone,
+	CONSTRAINT "document_keys_document_id_user_id_pk" PRIMARY KEY("document_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "document_versions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"document_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"blob_key" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"iv" text NOT NULL,
+	"thumbnail" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "document_versions_blob_key_unique" UNIQUE("blob_key"),
+	CONSTRAINT "document_versions_document_id_number_unique" UNIQUE("document_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "document_writes" (
+	"author_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"document_ids" uuid[] NOT NULL,
+	CONSTRAINT "document_writes_author_id_client_id_pk" PRIMARY KEY("author_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"manifest" text NOT NULL,
+	"holder_list" text NOT NULL,
+	"public_key" text NOT NULL,
+	"signing_key" text NOT NULL,
+	"current_version" integer NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deletion_proof" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staged_versions" (
+	"id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"blob_key" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	CONSTRAINT "staged_versions_blob_key_unique" UNIQUE("blob_key")
+);
+--> statement-breakpoint
 CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -158,6 +233,17 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_contact_user_id_users_id_fk" FOREIGN KEY ("contact_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_changes" ADD CONSTRAINT "document_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_feeds" ADD CONSTRAINT "document_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_keys" ADD CONSTRAINT "document_keys_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_keys" ADD CONSTRAINT "document_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_blob_key_blobs_key_fk" FOREIGN KEY ("blob_key") REFERENCES "public"."blobs"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_writes" ADD CONSTRAINT "document_writes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staged_versions" ADD CONSTRAINT "staged_versions_blob_key_blobs_key_fk" FOREIGN KEY ("blob_key") REFERENCES "public"."blobs"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staged_versions" ADD CONSTRAINT "staged_versions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_epochs" ADD CONSTRAINT "thread_epochs_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -168,5 +254,11 @@ CREATE INDEX "blobs_expires_at_index" ON "blobs" USING btree ("expires_at") WHER
 CREATE INDEX "retired_identities_user_id_index" ON "retired_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "contacts_contact_user_id_index" ON "contacts" USING btree ("contact_user_id");--> statement-breakpoint
+CREATE INDEX "document_changes_user_id_position_index" ON "document_changes" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "document_keys_user_id_index" ON "document_keys" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "document_keys_sweep_at_index" ON "document_keys" USING btree ("sweep_at") WHERE "document_keys"."sweep_at" is not null;--> statement-breakpoint
+CREATE INDEX "document_versions_author_id_index" ON "document_versions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "staged_versions_author_id_id_index" ON "staged_versions" USING btree ("author_id","id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");

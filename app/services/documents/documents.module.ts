@@ -1,9 +1,43 @@
 import type { Pins } from '../contacts/pins.service'
 import type { Core } from '../session/core.service'
+import { createRequests } from '../sharing/requests.service'
+import { createShares } from '../sharing/shares.service'
 import type { ThreadServices } from '../threads/threads.module'
+import { createCatalogue } from './catalogue.service'
+import { createDocuments } from './documents.service'
+import { createExports } from './exports.service'
+import { createFileCache } from './file-cache'
+import { createFiles } from './files.service'
+import { createImports } from './imports.service'
+import { createTasks } from './tasks.service'
+import { createUploads } from './uploads.service'
+import { createWriter } from './writer.service'
 
-export const createDocumentServices = (
-	..._needs: [Core, Pins, ThreadServices]
-) => ({})
+export function createDocumentServices(
+	core: Core,
+	pins: Pins,
+	messaging: ThreadServices
+) {
+	const cache = createFileCache(core)
+	const tasks = createTasks(core)
+	const catalogue = createCatalogue(core, pins, cache)
+	const writer = createWriter(core, catalogue, messaging)
+	const uploads = createUploads(core, writer, cache)
+	const files = createFiles(core, catalogue, cache)
+	const shares = createShares(core, messaging, writer)
+	core.sync.inBackground(cache.trim())
+	core.sync.inBackground(core.platform.filePicker.sweep())
+
+	return {
+		tasks,
+		uploads,
+		files,
+		shares,
+		documents: createDocuments(core, catalogue, writer),
+		imports: createImports(core, uploads, tasks),
+		exports: createExports(core, files, uploads, tasks),
+		requests: createRequests(core, messaging, shares)
+	}
+}
 
 export type DocumentServices = ReturnType<typeof createDocumentServices>

@@ -23,23 +23,28 @@ export type Change =
 	| { type: 'terms'; user_id: string; terms: Terms }
 	| { type: 'revoke'; target: RevokeTarget }
 
+export interface QueuedShare {
+	thread_id: string
+	body: ShareBody
+	/** The client_ids of the revocations that the user knew of. Any other stops this share. */
+	overrides: string[]
+}
+
+/** Deletes an own document or, with `user_id`, one holder's key. */
+export interface Removal {
+	document_id: string
+	user_id?: string
+}
+
 export const uploadJob = outboxKind<Upload>('document.upload')
 
 export const changeJob = outboxKind<{ document_ids: string[]; change: Change }>(
 	'document.change'
 )
 
-export const shareJob = outboxKind<{
-	thread_id: string
-	body: ShareBody
-	/** The client_ids of the revocations that the user knew of. Any other stops this share. */
-	overrides: string[]
-}>('document.share')
+export const shareJob = outboxKind<QueuedShare>('document.share')
 
-/** Deletes an own document or, with `user_id`, one holder's key. */
-export const removalJob = outboxKind<{ document_id: string; user_id?: string }>(
-	'document.remove'
-)
+export const removalJob = outboxKind<Removal>('document.remove')
 
 export const markJob = outboxKind<{
 	document_id: string

@@ -1,1 +1,11 @@
-export const documentReducers = { saved: {}, live: {} }
+import {
+	documentsSlice,
+	fileUseSlice,
+	shareClockSlice
+} from './documents.slice'
+import { tasksSlice } from './tasks.slice'
+
+export const documentReducers = {
+	saved: { documents: documentsSlice.reducer, fileUse: fileUseSlice.reducer },
+	live: { shareClock: shareClockSlice.reducer, tasks: tasksSlice.reducer }
+}

@@ -1,0 +1,177 @@
+import { titleSchema } from '@waxfold/protocol'
+
+import { sourceOf } from '@/libs/bytes'
+import { exportName } from '@/libs/file-name'
+import { selectDocument } from '@/store/documents/documents.selectors'
+import { plural } from '@/utils/format'
+import { UserError } from '@/utils/user-error'
+
+import { describeError, isPassing } from '../api/error.api'
+import type { Core } from '../session/core.service'
+import type { Files } from './files.service'
+import {
+	type Progress,
+	type Tasks,
+	stepOf,
+	stopIfCancelled
+} from './tasks.service'
+import type { Uploads } from './uploads.service'
+
+/** The plain ZIP format counts bytes in 32 bits. */
+const MAX_ZIP_BYTES = 4_000_000_000
+
+/** Everything that takes plain bytes out of a document. Each resolves to null if it is cancelled. */
+export function createExports(
+	{ crypto, platform: { exporter }, store }: Core,
+	files: Files,
+	uploads: Uploads,
+	tasks: Tasks
+) {
+	const find = (id: string) => selectDocument(store.getState(), id)
+	const newIds = () => ({
+		documentId: crypto.randomId(),
+		versionId: crypto.randomId()
+	})
+
+	async function* wholeFiles(
+		ids: string[],
+		problems: string[],
+		progress: Progress
+	) {
+		const titles = ids.map(id => find(id)?.title ?? 'A document')
+		for (const [index, id] of ids.entries()) {
+			stopIfCancelled(progress)
+			progress.onProgress?.(index / ids.length)
+			try {
+				const { document, version, bytes } = await files.takeOut(
+					id,
+					undefined,
+					stepOf(progress, index, ids.length)
+				)
+				yield {
+					name: exportName(document.title, version.file_name),
+					bytes
+				}
+			} catch (error) {
+				if (isPassing(error)) throw error
+				problems.push(
+					`“${titles[index]}” was left out. ${describeError(error)}`
+				)
+			}
+		}
+		stopIfCancelled(progress)
+		if (problems.length === ids.length)
+			throw new UserError(problems.join('\n'))
+	}
+
+	async function copy(id: string, progress: Progress) {
+		const { document, version, bytes } = await files.takeOut(
+			id,
+			undefined,
+			stepOf(progress, 0, 2)
+		)
+		const ids = newIds()
+		await uploads.save(
+			{
+				...ids,
+				title: document.title,
+				fileName: version.file_name,
+				file: { ...sourceOf(bytes), type: version.type }
+			},
+			stepOf(progress, 1, 2)
+		)
+		return ids.documentId
+	}
+
+	return {
+		file: (id: string, versionId?: string) =>
+			tasks.run('Preparing the file', async progress => {
+				const { document, version, bytes } = await files.takeOut(
+					id,
+					versionId,
+					progress
+				)
+				stopIfCancelled(progress)
+				await exporter.save({
+					name: exportName(document.title, version.file_name),
+					type: version.type,
+					chunks: [bytes]
+				})
+			}),
+
+		/** Resolves to a sentence for each file that was left out. */
+		zip: (ids: string[], title: string) =>
+			tasks.run(
+				`Packing ${plural(ids.length, 'document')}`,
+				async progress => {
+					const size = ids.reduce(
+						(sum, id) => sum + (find(id)?.current?.blob.size ?? 0),
+						0
+					)
+					if (size > MAX_ZIP_BYTES)
+						throw new UserError(
+							'One ZIP file holds at most 4 GB. Choose fewer documents.'
+						)
+					const { zipChunks } = await import('@/libs/zip')
+					const problems: string[] = []
+					await exporter.save({
+						name: exportName(title, 'Documents.zip'),
+						type: 'application/zip',
+						chunks: zipChunks(wholeFiles(ids, problems, progress))
+					})
+					return problems
+				}
+			),
+
+		/** Saves the current version of each as a new document, and resolves to their ids. */
+		copy: (ids: string[]) =>
+			tasks.run(
+				`Copying ${plural(ids.length, 'document')}`,
+				async progress => {
+					const copies: string[] = []
+					for (const [index, id] of ids.entries())
+						copies.push(
+							await copy(id, stepOf(progress, index, ids.length))
+						)
+					return copies
+				}
+			),
+
+		/** Saves the pages of these PDFs, in this order, as a new document, and resolves to its id. */
+		combine: (ids: string[], typed: string) =>
+			tasks.run(
+				`Combining ${plural(ids.length, 'PDF')}`,
+				async progress => {
+					const title = titleSchema.parse(typed)
+					const step = (index: number) =>
+						stepOf(progress, index, ids.length + 1)
+					async function* parts() {
+						for (const [index, id] of ids.entries()) {
+							stopIfCancelled(progress)
+							const { document, bytes } = await files.takeOut(
+								id,
+								undefined,
+								step(index)
+							)
+							yield { title: document.title, bytes }
+						}
+					}
+					const { combinePdfs } = await import('@/libs/pdf/combine')
+					const { bytes } = await combinePdfs(parts())
+					const combined = newIds()
+					await uploads.save(
+						{
+							...combined,
+							title,
+							fileName: exportName(title, 'Combined.pdf'),
+							file: sourceOf(bytes)
+						},
+						step(ids.length)
+					)
+					return combined.documentId
+				}
+			)
+	}
+}
+
+export type Exports = ReturnType<typeof createExports>

@@ -1,0 +1,115 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+
+import { selectRelations } from '../contacts/contacts.selectors'
+import type { RootState } from '../store'
+import { changeJob, markJob, removalJob, uploadJob } from './document-jobs'
+import { type DocumentView, type Queued, viewOf } from './document-view'
+import { goneEntry } from './documents.slice'
+
+const nothingQueued = (): Queued => ({
+	uploads: [],
+	changes: [],
+	removals: [],
+	marks: []
+})
+const NOTHING_QUEUED = nothingQueued()
+
+/** One view for each entry, so a change redraws one row. */
+const cachedView = weakMapMemoize(viewOf)
+const unstored = weakMapMemoize((id: string) => goneEntry(id))
+
+const selectEntries = (state: RootState) => state.documents.entities
+const selectClock = (state: RootState) => state.shareClock
+
+const selectQueued = createSelector(
+	[uploadJob.select, changeJob.select, removalJob.select, markJob.select],
+	(uploads, changes, removals, marks) => {
+		const queued: Record<string, Queued> = {}
+		const of = (id: string) => (queued[id] ??= nothingQueued())
+		for (const item of uploads)
+			of(item.payload.document_id).uploads.push(item)
+		for (const item of removals)
+			of(item.payload.document_id).removals.push(item)
+		for (const item of marks) of(item.payload.document_id).marks.push(item)
+		for (const item of changes)
+			for (const id of item.payload.document_ids)
+				of(id).changes.push(item)
+		return queued
+	}
+)
+
+export const selectDocument = (state: RootState, id: string) =>
+	cachedView(
+		selectEntries(state)[id] ?? unstored(id),
+		selectQueued(state)[id] ?? NOTHING_QUEUED,
+		selectClock(state)
+	)
+
+/** False while a card has come, and its document has not yet. */
+export const selectIsKnown = (state: RootState, id: string) =>
+	id in selectEntries(state)
+
+/** Own and shared documents, the last changed first. */
+const selectDocuments = createSelector(
+	[selectEntries, selectQueued, selectClock],
+	(entries, queued, clock): DocumentView[] =>
+		[
+			...Object.values(entries),
+			...Object.keys(queued)
+				.filter(id => !(id in entries))
+				.map(id => unstored(id))
+		]
+			.flatMap(
+				entry =>
+					cachedView(
+						entry,
+						queued[entry.id] ?? NOTHING_QUEUED,
+						clock
+					) ?? []
+			)
+			.sort(
+				(a, b) =>
+					Number(a.updated_at < b.updated_at) -
+					Number(a.updated_at > b.updated_at)
+			)
+)
+
+export const selectOwnDocuments = createSelector([selectDocuments], documents =>
+	documents.filter(document => document.own)
+)
+
+export const selectSharedWithMe = createSelector(
+	[selectDocuments, selectRelations],
+	(documents, relations) =>
+		documents.filter(
+			({ owner }) => owner && relations[owner.id]?.kind !== 'blocked'
+		)
+)
+
+const sharesOf = (document: DocumentView) => [
+	...document.shares,
+	...document.holders.flatMap(holder => holder.shares)
+]
+
+/** The live shares of a document through one thread, in either direction. */
+export const sharesThrough = (document: DocumentView, threadId: string) =>
+	sharesOf(document).filter(share => share.thread_id === threadId)
+
+export const selectThreadDocuments = createSelector(
+	[selectDocuments, (_state: RootState, threadId: string) => threadId],
+	(documents, threadId) =>
+		documents.filter(
+			document => sharesThrough(document, threadId).length > 0
+		)
+)
+
+/** When the next share ends, in milliseconds since 1970. */
+export const selectNextExpiry = createSelector([selectDocuments], documents =>
+	documents
+		.flatMap(sharesOf)
+		.reduce(
+			(next, { expires_at }) =>
+				expires_at ? Math.min(next, Date.parse(expires_at)) : next,
+			Infinity
+		)
+)

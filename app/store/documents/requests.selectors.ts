@@ -1,0 +1,100 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import type { RootState } from '../store'
+import {
+	selectCircle,
+	selectDocumentMessages,
+	selectQueuedMessages
+} from '../threads/threads.selectors'
+
+export interface RequestLine {
+	name: string
+	/** Null while it is owed, and empty if it is not applicable. */
+	documentIds: string[] | null
+}
+
+/** One checklist in one thread. */
+export interface RequestView {
+	requestId: string
+	threadId: string
+	requesterId: string
+	/** Whether this user asked. */
+	own: boolean
+	createdAt: string
+	note: string
+	lines: RequestLine[]
+}
+
+const keyOf = (threadId: string, requestId: string) =>
+	`${threadId}/${requestId}`
+
+const selectByKey = createSelector(
+	[selectDocumentMessages, selectQueuedMessages, selectCircle],
+	(stored, queued, { me }) => {
+		const messages = [
+			...[...stored].sort((a, b) => a.number - b.number),
+			...queued
+				.filter(item => item.state === 'pending')
+				.map(({ payload, created_at }) => ({
+					...payload,
+					created_at,
+					sender_id: me.id
+				}))
+		]
+		const requests = new Map<string, RequestView>()
+		for (const { thread_id, sender_id, created_at, body } of messages) {
+			if (
+				body.type === 'request' &&
+				!requests.has(keyOf(thread_id, body.request_id))
+			)
+				requests.set(keyOf(thread_id, body.request_id), {
+					requestId: body.request_id,
+					threadId: thread_id,
+					requesterId: sender_id,
+					own: sender_id === me.id,
+					createdAt: created_at,
+					note: body.note,
+					lines: body.lines.map(name => ({ name, documentIds: null }))
+				})
+			if (!('answer' in body) || !body.answer) continue
+			const request = requests.get(
+				keyOf(thread_id, body.answer.request_id)
+			)
+			if (!request || request.requesterId === sender_id) continue
+			for (const { line: index, document_ids } of body.answer.lines) {
+				const line = request.lines[index]
+				if (line)
+					line.documentIds = [
+						...new Set([
+							...(line.documentIds ?? []),
+							...document_ids
+						])
+					]
+			}
+		}
+		return requests
+	}
+)
+
+export const selectRequest = (
+	state: RootState,
+	threadId: string,
+	requestId: string
+) => selectByKey(state).get(keyOf(threadId, requestId))
+
+/** Those sent and those received, newest first. */
+export const selectRequests = createSelector([selectByKey], requests =>
+	[...requests.values()].sort((a, b) =>
+		b.createdAt.localeCompare(a.createdAt)
+	)
+)
+
+export const owedOf = (lines: RequestLine[]) =>
+	lines.filter(line => !line.documentIds)
+
+/** "2 of 5 received", and how many of the rest are not applicable. */
+export function progressOf(lines: RequestLine[]) {
+	const received = lines.filter(line => line.documentIds?.length).length
+	const waived = lines.length - received - owedOf(lines).length
+	return `${received} of ${lines.length} received${waived ? ` · ${waived} not applicable` : ''}`
+}
