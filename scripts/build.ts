@@ -6,6 +6,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib'
 
 import { buildOpenApi } from './build-openapi'
 import { buildServer } from './build-server'
+import { buildServiceWorker } from './build-service-worker'
 import { ROOT, spawnExpo } from './expo-cli'
 
 const DIST = join(ROOT, 'dist')
@@ -36,6 +37,7 @@ async function main() {
 	await rm(DIST, { recursive: true, force: true })
 	await buildServer(DIST)
 	await exportWeb()
+	await buildServiceWorker(WEB)
 	await writeFile(
 		join(WEB, 'openapi.json'),
 		JSON.stringify(await buildOpenApi(), null, '\t')

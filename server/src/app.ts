@@ -5,6 +5,7 @@ import { authentication } from './plugins/authentication'
 import { bodies } from './plugins/bodies'
 import { answerError, errors } from './plugins/errors'
 import { health } from './plugins/health'
+import { network } from './plugins/network'
 import { sockets } from './plugins/sockets'
 import { sweeps } from './plugins/sweeps'
 import type { Services } from './services'
@@ -24,6 +25,7 @@ export function buildApp(services: Services) {
 	const modules = createModules(services)
 
 	app.register(errors)
+	app.register(network)
 	app.register(authentication, { services })
 	app.register(sweeps, { services, modules })
 	app.register(health, { services })

@@ -20,6 +20,25 @@ const signupSchema = z
 			: ({ mode: 'domains', domains: text.split(/[\s,@]+/) } as const)
 	)
 
+const proxySchema = z.union([
+	z.enum(['loopback', 'linklocal', 'uniquelocal']),
+	z.ipv4(),
+	z.ipv6(),
+	z.cidrv4(),
+	z.cidrv6()
+])
+
+const proxiesSchema = z.union(
+	[
+		z.stringbool(),
+		z
+			.string()
+			.transform(text => text.split(/[\s,]+/))
+			.pipe(z.array(proxySchema))
+	],
+	'expected true, or addresses like loopback,10.0.0.0/8'
+)
+
 const settingsSchema = z.object({
 	DATABASE_URL: z
 		.string()
@@ -37,7 +56,7 @@ const settingsSchema = z.object({
 
 	HOST: z.string().default('127.0.0.1'),
 	PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-	TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+	TRUST_PROXY: proxiesSchema.default(false),
 	SIGNUP: signupSchema.prefault('open'),
 	LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 

@@ -87,7 +87,12 @@ export function openLink(
 	async function signIn(token: string) {
 		const caller = await signIns.authenticate(token)
 		const before = signedIn?.caller.userId
-		if (!isOpen() || (before && before !== caller.userId)) return signOut()
+		if (
+			!isOpen() ||
+			caller.scope !== 'full' ||
+			(before && before !== caller.userId)
+		)
+			return signOut()
 		signedIn = { token, caller }
 		clearTimeout(expiry)
 		expiry = setTimeout(signOut, caller.expiresAt - Date.now())

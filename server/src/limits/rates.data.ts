@@ -15,7 +15,7 @@ const shared = (...rule: Parameters<typeof perServer>): Rate => ({
 	shared: true
 })
 
-/** Limits by IP address leave room for a large office behind one address. */
+/** Limits by network leave room for a large office behind one address. */
 export const RATES = {
 	wrongPasswordsPerDevice: shared(
 		'password',
@@ -29,16 +29,16 @@ export const RATES = {
 		HOUR,
 		'wrong passwords'
 	),
-	wrongPasswordsPerIp: shared(
-		'password-ip',
+	wrongPasswordsPerNetwork: shared(
+		'password-network',
 		500,
 		15 * MINUTE,
 		'wrong passwords'
 	),
 	wrongCodesPerEmail: shared('code', 30, DAY, 'wrong codes'),
-	wrongCodesPerIp: shared('code-ip', 500, HOUR, 'wrong codes'),
+	wrongCodesPerNetwork: shared('code-network', 500, HOUR, 'wrong codes'),
 	mailsPerEmail: shared('mail', 10, HOUR, 'e-mails to this address'),
-	mailsPerIp: shared('mail-ip', 1000, HOUR, 'e-mails'),
+	mailsPerNetwork: shared('mail-network', 1000, HOUR, 'e-mails'),
 	invitationsPerUser: shared('invite', 100, DAY, 'invitations'),
 	invitationsPerEmail: shared(
 		'invite-email',
@@ -47,6 +47,6 @@ export const RATES = {
 		'invitations to this address'
 	),
 	lookUpsPerUser: shared('look-up', 300, HOUR, 'look-ups'),
-	socketsPerIp: perServer('socket', 6000, MINUTE, 'connections'),
+	socketsPerNetwork: perServer('socket', 6000, MINUTE, 'connections'),
 	framesPerSignIn: perServer('frame', 1200, MINUTE, 'frames')
 }

@@ -31,7 +31,8 @@ export const sockets: FastifyPluginAsync<{
 		SOCKET_PATH,
 		{
 			websocket: true,
-			onRequest: ({ ip }) => services.limits.take(RATES.socketsPerIp, ip)
+			onRequest: ({ network }) =>
+				services.limits.take(RATES.socketsPerNetwork, network)
 		},
 		socket => openLink(socket, hub, services, modules)
 	)

@@ -10,7 +10,7 @@ import { type Purpose, createOneTimeSecrets } from './one-time-secrets'
 
 interface Asker {
 	email: string
-	ip: string
+	network: string
 }
 
 const wrongCode = () =>
@@ -28,10 +28,10 @@ export function createCodes(services: Services) {
 		/** It does the same work whether or not the letter shows the code, so its time tells nothing. */
 		async mail(
 			purpose: Purpose,
-			{ email, ip }: Asker,
+			{ email, network }: Asker,
 			write: (code: string) => Letter
 		) {
-			await limits.take(RATES.mailsPerIp, ip)
+			await limits.take(RATES.mailsPerNetwork, network)
 			await limits.take(RATES.mailsPerEmail, email)
 			const code = String(randomInt(10 ** CODE_DIGITS)).padStart(
 				CODE_DIGITS,
@@ -46,11 +46,11 @@ export function createCodes(services: Services) {
 		/** Spends the code only if `work` commits. */
 		async redeem<T>(
 			purpose: Purpose,
-			{ email, ip, code }: Asker & { code: string },
+			{ email, network, code }: Asker & { code: string },
 			work: (tx: Transaction) => Promise<T>
 		) {
 			const rates = [
-				[RATES.wrongCodesPerIp, ip],
+				[RATES.wrongCodesPerNetwork, network],
 				[RATES.wrongCodesPerEmail, `${purpose} ${email}`]
 			] as const
 			return limits.onFailures(rates, async () => {

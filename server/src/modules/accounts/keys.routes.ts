@@ -42,7 +42,7 @@ export function keyRoutes(
 	serve(app, routes.resealKeys, async ({ body, caller, request }) => {
 		const { revision, password, proof, ...sealed } = body
 		requireOpenable(sealed)
-		await passwords.requireOwn(caller.userId, password, request.ip)
+		await passwords.requireOwn(caller.userId, password, request.network)
 		await transact(db, async tx => {
 			const account = await challenges.requireProof(tx, caller, proof)
 			if (revision !== account.keys_revision + 1)
@@ -73,15 +73,23 @@ export function keyRoutes(
 		events.publish([caller.userId], { type: 'contacts.changed' })
 	})
 
-	serve(app, routes.mailKeyResetCode, async ({ body, request: { ip } }) => {
-		await passwords.requireConfirmed({ ...body, ip })
-		await codes.mail('key_reset', { ...body, ip }, letters.keyResetCode)
-	})
+	serve(
+		app,
+		routes.mailKeyResetCode,
+		async ({ body, request: { network } }) => {
+			await passwords.requireConfirmed({ ...body, network })
+			await codes.mail(
+				'key_reset',
+				{ ...body, network },
+				letters.keyResetCode
+			)
+		}
+	)
 
-	serve(app, routes.resetKeys, async ({ body, request: { ip } }) => {
+	serve(app, routes.resetKeys, async ({ body, request: { network } }) => {
 		requireUsable(body.identity)
-		const { id } = await passwords.requireConfirmed({ ...body, ip })
-		return codes.redeem('key_reset', { ...body, ip }, async tx => {
+		const { id } = await passwords.requireConfirmed({ ...body, network })
+		return codes.redeem('key_reset', { ...body, network }, async tx => {
 			const user = await accounts.lockAccount(tx, id)
 			await accounts.replaceIdentity(tx, user, body.identity)
 			await passwords.cancelReset(tx, id)

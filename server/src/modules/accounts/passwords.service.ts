@@ -19,7 +19,7 @@ export const RESET_WAIT_DAYS = 7
 interface Attempt {
 	email: string
 	password: string
-	ip: string
+	network: string
 }
 
 /** Argon2id with 19 MiB and two passes, the library's default and OWASP's advice. */
@@ -68,12 +68,12 @@ export function createPasswords({ db, events, limits, signIns }: Services) {
 		})
 
 	async function check(
-		{ email, password, ip }: Attempt,
+		{ email, password, network }: Attempt,
 		wrong = wrongPassword
 	) {
 		const rates = [
-			[RATES.wrongPasswordsPerDevice, `${ip} ${email}`],
-			[RATES.wrongPasswordsPerIp, ip],
+			[RATES.wrongPasswordsPerDevice, `${network} ${email}`],
+			[RATES.wrongPasswordsPerNetwork, network],
 			[RATES.wrongPasswordsPerEmail, email]
 		] as const
 		const match = await limits.onFailures(rates, async () => {
@@ -102,9 +102,12 @@ export function createPasswords({ db, events, limits, signIns }: Services) {
 		completeDueResets,
 		requireConfirmed,
 
-		async requireOwn(userId: string, password: string, ip: string) {
+		async requireOwn(userId: string, password: string, network: string) {
 			const { email } = await getAccount(db, userId)
-			return requireConfirmed({ email, password, ip }, wrongOwnPassword)
+			return requireConfirmed(
+				{ email, password, network },
+				wrongOwnPassword
+			)
 		},
 
 		async signIn(attempt: Attempt) {

@@ -33,7 +33,11 @@ export function profileRoutes(
 	})
 
 	serve(app, routes.deleteAccount, async ({ body, caller, request }) => {
-		await passwords.requireOwn(caller.userId, body.password, request.ip)
+		await passwords.requireOwn(
+			caller.userId,
+			body.password,
+			request.network
+		)
 		await deleteAccount(services, areas, caller.userId)
 	})
 }

@@ -23,8 +23,8 @@ export function signInRoutes(app: FastifyInstance, services: Services) {
 	const codes = createCodes(services)
 	const passwords = createPasswords(services)
 
-	serve(app, routes.signIn, ({ body, request: { ip } }) =>
-		passwords.signIn({ ...body, ip })
+	serve(app, routes.signIn, ({ body, request: { network } }) =>
+		passwords.signIn({ ...body, network })
 	)
 
 	serve(app, routes.refresh, ({ body }) =>
@@ -40,18 +40,18 @@ export function signInRoutes(app: FastifyInstance, services: Services) {
 	serve(
 		app,
 		routes.mailPasswordCode,
-		async ({ body: { email }, request: { ip } }) => {
+		async ({ body: { email }, request: { network } }) => {
 			const known = await findAccount(db, email)
 			await codes.mail(
 				'password',
-				{ email, ip },
+				{ email, network },
 				known ? letters.passwordCode : letters.notRegistered
 			)
 		}
 	)
 
-	serve(app, routes.resetPassword, ({ body, request: { ip } }) =>
-		codes.redeem('password', { ...body, ip }, async tx => {
+	serve(app, routes.resetPassword, ({ body, request: { network } }) =>
+		codes.redeem('password', { ...body, network }, async tx => {
 			const account = await findAccount(tx, body.email)
 			if (!account) return
 			await updateAccount(tx, account.id, {

@@ -35,19 +35,19 @@ export function signUpRoutes(app: FastifyInstance, services: Services) {
 	serve(
 		app,
 		routes.mailSignUpCode,
-		async ({ body: { email }, request: { ip } }) => {
+		async ({ body: { email }, request: { network } }) => {
 			await invitations.requireAdmitted(email)
 			const taken = await findAccount(db, email)
 			await codes.mail(
 				'sign_up',
-				{ email, ip },
+				{ email, network },
 				taken ? letters.alreadyRegistered : letters.signUpCode
 			)
 		}
 	)
 
-	serve(app, routes.checkSignUpCode, ({ body, request: { ip } }) =>
-		codes.redeem('sign_up', { ...body, ip }, async tx => {
+	serve(app, routes.checkSignUpCode, ({ body, request: { network } }) =>
+		codes.redeem('sign_up', { ...body, network }, async tx => {
 			const user_id = randomUUID()
 			const ticket = `${user_id}.${randomUUID()}`
 			await secrets.keep('ticket', body.email, ticket, tx)
