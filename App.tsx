@@ -2,6 +2,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { AppFrame } from '@/components/layout/AppFrame'
 import { KeyboardProvider } from '@/components/layout/keyboard/Keyboard'
+import { ThumbnailRenderer } from '@/components/ui/file-viewer/ThumbnailRenderer'
 import { Navigation } from '@/navigation/Navigation'
 import { ServicesProvider } from '@/providers/ServicesProvider'
 import { ThemeProvider } from '@/providers/ThemeProvider'
@@ -20,6 +21,7 @@ export function App({ services }: { services: Services }) {
 						<AppFrame>
 							<Navigation />
 						</AppFrame>
+						<ThumbnailRenderer />
 					</KeyboardProvider>
 				</SafeAreaProvider>
 			</ThemeProvider>

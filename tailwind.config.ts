@@ -14,6 +14,8 @@ const geist = (face: string) => [`Geist_${face}`, 'system-ui', 'sans-serif']
 export default {
 	content: ['./app/{components,navigation,providers}/**/*.{ts,tsx}'],
 	presets: [require('nativewind/preset')],
+	// The variables follow the system. NativeWind's own "media" mode throws in development.
+	darkMode: 'class',
 	// Phones choose a weight by its font file, so each weight is a family.
 	corePlugins: { fontWeight: false },
 	theme: {

@@ -21,7 +21,7 @@ const FLAT = {
 }
 
 /** An address names one screen, which opens over the list of the tab that its path begins with. */
-export function placeAt(path: string) {
+export function placeAt(path = '/app') {
 	const tab = TABS.find(tab => path.startsWith(`/app/${tab.path}`)) ?? TABS[0]
 	const stacked = (getStateFromPath(path, FLAT)?.routes ?? [])
 		.filter(({ name }) => name in ROUTES)
@@ -51,6 +51,7 @@ export const appPathIn = (url: string | null) =>
 
 export const linking: LinkingOptions<ParamListBase> = {
 	prefixes: ['waxfold://'],
+	getInitialURL: () => null,
 	filter: url => appPathIn(url) !== undefined,
 	getStateFromPath: path => placeAt(path.replace(/^\/*/, '/')),
 	getPathFromState: pathOf

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { PropsWithChildren } from 'react'
-import { View } from 'react-native'
+import { type Role, View } from 'react-native'
 
 import { cn } from '@/utils/cn'
 
@@ -24,6 +24,7 @@ interface BannerProps {
 	icon?: LucideIcon
 	/** Runs from edge to edge, under a header. */
 	bar?: boolean
+	role?: Role
 	className?: string
 }
 
@@ -32,14 +33,15 @@ export function Banner({
 	message,
 	tone = 'soft',
 	icon = LOOKS[tone].icon,
+	role = tone === 'danger' || tone === 'seal' ? 'alert' : 'status',
 	bar,
 	className,
 	children
 }: PropsWithChildren<BannerProps>) {
 	return (
 		<View
-			role={tone === 'danger' || tone === 'seal' ? 'alert' : 'status'}
-			aria-live='polite'
+			role={role}
+			aria-live={role === 'timer' ? 'off' : 'polite'}
 			className={cn(
 				'flex-row flex-wrap items-center justify-end gap-x-2',
 				bar ? 'border-b border-line px-4' : 'rounded-xl px-3.5',
