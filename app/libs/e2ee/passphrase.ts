@@ -1,5 +1,7 @@
 import { KDF, type SealedSecrets, encodeContext } from '@waxfold/protocol'
 
+import { UserError } from '@/utils/user-error'
+
 import { type Bytes, fromBase64, toBase64, toJsonBytes, toUtf8 } from '../bytes'
 import type { CryptoService } from './crypto.service'
 import { seal, unseal } from './envelope'
@@ -8,11 +10,6 @@ import { parseRecord } from './integrity'
 
 /** More would let a server freeze the device. */
 const MAX_ITERATIONS = 16 * KDF.iterations
-
-/** The server offered settings that would make the passphrase easier to guess. */
-export class UnsafeKdfError extends Error {
-	override name = 'UnsafeKdfError'
-}
 
 const stretch = (
 	crypto: CryptoService,
@@ -62,7 +59,9 @@ export async function openSecrets(
 		iterations < KDF.iterations ||
 		iterations > MAX_ITERATIONS
 	)
-		throw new UnsafeKdfError()
+		throw new UserError(
+			'The server sent your keys with unsafe settings, so they were not opened. Tell its administrator.'
+		)
 	const key = await crypto.aesKey(
 		await stretch(crypto, passphrase, salt, iterations)
 	)

@@ -2,7 +2,6 @@ import { type ErrorCode, errorReplySchema } from '@waxfold/protocol'
 import { ZodError } from 'zod'
 
 import { IntegrityError } from '@/libs/e2ee/integrity'
-import { UnsafeKdfError } from '@/libs/e2ee/passphrase'
 import { UserError } from '@/utils/user-error'
 
 /** No whole reply came, so the request may or may not have taken effect. */
@@ -61,8 +60,6 @@ export function describeError(error: unknown): string {
 	if (error instanceof UserError) return error.message
 	if (error instanceof IntegrityError)
 		return 'This file is damaged or was altered'
-	if (error instanceof UnsafeKdfError)
-		return 'The server sent your keys with unsafe settings, so they were not opened. Tell its administrator.'
 	if (error instanceof ZodError && error.issues[0])
 		return error.issues[0].message
 	const detail =

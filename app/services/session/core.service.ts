@@ -109,6 +109,7 @@ export async function openCore({
 			realtime.connect()
 			sync.resume()
 			outbox.start()
+			platform.homeServer.keepClientOffline?.()
 		},
 
 		async idle() {
