@@ -7,6 +7,8 @@ import { previewOf } from '@/libs/messages/entries'
 import { selectMessages } from '@/store/threads/messages.selectors'
 import { selectThread } from '@/store/threads/threads.selectors'
 
+import { startClient } from './client'
+
 export const threadOf = (client, id) => selectThread(client.state, id)
 
 /** Resolves to the client's view of a thread, once it passes `check`. */
@@ -122,4 +124,20 @@ export async function openableBy(server, client, chain) {
 			)
 		)
 	)
+}
+
+/** Resets an account's keys on a new device, as after a lost passphrase. */
+export async function resetKeys(server, old) {
+	const { login } = old
+	await old.stop()
+	const client = await startClient(server)
+	client.login = login
+	await client.account.signIn({ ...login, server: server.url })
+	await client.account.mailKeyResetCode(login.password)
+	await client.account.resetKeys({
+		...login,
+		code: await server.codeFor(login.email)
+	})
+	await client.session.sync.catchUp()
+	return client
 }

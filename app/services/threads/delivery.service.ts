@@ -81,8 +81,21 @@ export function createDelivery(
 			throw notOurs()
 	}
 
+	/** Fails once, so that only the user's Retry sends it. */
+	function requireConfirmed({ threadId, clientId }: Delivery) {
+		const { unconfirmed } = threads.get(threadId)
+		if (!unconfirmed.includes(clientId)) return
+		threads.change(threadId, {
+			unconfirmed: unconfirmed.filter(id => id !== clientId)
+		})
+		throw new UserError(
+			'Former members are back in this group. Check who is in it, then retry.'
+		)
+	}
+
 	async function sealAndPost(delivery: Delivery, post: Post) {
 		const { threadId, clientId, body } = delivery
+		requireConfirmed(delivery)
 		const { epoch, thread } = await epochs.current(threadId)
 		const seen = thread.last.number
 		const message = await sealMessage(

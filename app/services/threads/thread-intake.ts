@@ -4,6 +4,7 @@ import { type Epoch, extendChain, lists } from '@/libs/e2ee/epoch'
 import { IntegrityError } from '@/libs/e2ee/integrity'
 import { readMessage } from '@/libs/messages/read-message'
 import {
+	type ThreadView,
 	selectQueuedMessages,
 	selectThread
 } from '@/store/threads/threads.selectors'
@@ -27,7 +28,7 @@ export function createThreadIntake(
 	pages: MessagePages
 ) {
 	const known = (id: string) => selectThread(store.getState(), id)
-	const arrivals = createEmitter<string>()
+	const alerts = createEmitter<ThreadView>()
 	/** The client_ids of queued messages that turn out to be stored already. */
 	const delivered = new Set<string>()
 
@@ -52,7 +53,9 @@ export function createThreadIntake(
 			({ id, fields }) => (fields?.unread ?? 0) > (known(id)?.unread ?? 0)
 		)
 		await pages.file(filings)
-		for (const { id } of newlyUnread) arrivals.emit(id)
+		if (!store.getState().sync.settled) return
+		for (const thread of newlyUnread.map(({ id }) => known(id)))
+			if (thread && !thread.muted && !thread.blocked) alerts.emit(thread)
 	}
 
 	const extend = (id: string, records: string[]) =>
@@ -111,8 +114,8 @@ export function createThreadIntake(
 
 	return {
 		read,
-		/** Fires with a thread's id when it has more unread messages than before. */
-		onUnread: arrivals.subscribe,
+		/** Fires when something arrives that the user wants to be told of. */
+		onAlert: alerts.subscribe,
 		wasDelivered: (clientId: string) => delivered.delete(clientId),
 
 		async takeUpdates(updates: ThreadUpdate[]) {

@@ -1,4 +1,4 @@
-import { type StoredMessage, routes } from '@waxfold/protocol'
+import { type StoredMessage, absentFrom, routes } from '@waxfold/protocol'
 import pLimit from 'p-limit'
 
 import {
@@ -86,6 +86,12 @@ export function createThreadSync(
 				kind === 'group' ? ENDED : { kind, planned: chain.at(-1) }
 			)
 		await intake.takeUpdates(threads)
+		const unconfirmed = store
+			.getState()
+			.outbox.items.map(item => item.client_id)
+		for (const { id, members } of before)
+			if (absentFrom(members, find(id)?.members ?? []).length > 0)
+				change(id, { unconfirmed })
 		return before.flatMap(thread => undoneIn(thread, find(thread.id)))
 	}
 

@@ -40,7 +40,7 @@ export function createThreadServices(
 			recipients: epochs.recipients,
 			acceptKeys: epochs.acceptKeys,
 			reload: threads.reload,
-			onUnread: intake.onUnread
+			onAlert: intake.onAlert
 		},
 		history: { ...history, search: createSearch(core, history, pages) }
 	}

@@ -20,6 +20,8 @@ export interface Thread {
 	ended: boolean
 	/** The server's newest records break the rules. */
 	broken: boolean
+	/** The client_ids of what was queued before a restored backup brought members back. */
+	unconfirmed: string[]
 	last: { number: number; id: string | null }
 	/** The cache holds every message numbered above this. */
 	cached_after: number
@@ -52,6 +54,7 @@ const BLANK: Omit<Thread, 'id'> = {
 	offered: [],
 	ended: false,
 	broken: false,
+	unconfirmed: [],
 	last: { number: 0, id: null },
 	cached_after: 0,
 	read: {},

@@ -5,6 +5,8 @@ import type { Transaction } from '../../db/database'
 import { Refusal } from '../../refusal'
 import type { Services } from '../../services'
 import { personColumns, users } from '../accounts/accounts.tables'
+import { tellOfChanges } from '../documents/change-documents'
+import { endThreadShares } from '../documents/shares.repository'
 import * as epochs from './epochs.repository'
 import {
 	findBlock,
@@ -90,7 +92,8 @@ async function requireTrueLeavers(
 		throw invalidRecord('it drops a member who has not left')
 }
 
-export function createMembership({ events }: Services) {
+export function createMembership(services: Services) {
+	const { events } = services
 	const announce = (tx: Transaction, thread_id: string, userIds: string[]) =>
 		tx.afterCommit(() =>
 			events.publish(userIds, { type: 'member.changed', thread_id })
@@ -103,6 +106,11 @@ export function createMembership({ events }: Services) {
 	) {
 		await epochs.deactivate(tx, threadId, userIds)
 		announce(tx, threadId, userIds)
+		tellOfChanges(
+			services,
+			tx,
+			await endThreadShares(tx, threadId, userIds)
+		)
 	}
 
 	async function retireKey(tx: Transaction, threadId: string) {
