@@ -1,13 +1,12 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm'
+import { and, eq, gt, sql } from 'drizzle-orm'
 
-import { usageOf } from '../blobs/blobs.repository'
+import { isStored, usageOf } from '../blobs/blobs.repository'
 import { blobs } from '../blobs/blobs.tables'
 import type { Queries } from '../db/database'
 import { users } from '../modules/accounts/accounts.tables'
 import { signIns } from '../modules/sign-ins/sign-ins.tables'
 
 const PAGE = 1000
-const inUse = isNull(blobs.expires_at)
 
 export const listUsers = (db: Queries) =>
 	db
@@ -23,7 +22,7 @@ export const listUsers = (db: Queries) =>
 		.from(users)
 		.orderBy(users.email)
 
-export async function* blobsInUse(db: Queries) {
+export async function* storedBlobs(db: Queries) {
 	let after: string | undefined = ''
 	while (after !== undefined) {
 		const page = await pageOfBlobs(db, after)
@@ -34,12 +33,19 @@ export async function* blobsInUse(db: Queries) {
 
 const pageOfBlobs = (db: Queries, after: string) =>
 	db
-		.select({ key: blobs.key, sha256: blobs.sha256, email: users.email })
+		.select({
+			key: blobs.key,
+			size_bytes: blobs.size_bytes,
+			sha256: blobs.sha256,
+			email: users.email
+		})
 		.from(blobs)
 		.leftJoin(users, eq(users.id, blobs.owner_id))
-		.where(and(inUse, gt(blobs.key, after)))
+		.where(and(isStored, gt(blobs.key, after)))
 		.orderBy(blobs.key)
 		.limit(PAGE)
 
-export const isInUse = async (db: Queries, key: string) =>
-	(await db.$count(blobs, and(inUse, eq(blobs.key, key)))) > 0
+export const isStillStored = async (db: Queries, key: string) =>
+	(await db.$count(blobs, and(isStored, eq(blobs.key, key)))) > 0
+
+export type ListedBlob = Awaited<ReturnType<typeof pageOfBlobs>>[number]

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto'
-
 import { transact } from '../db/database'
 import {
 	findAccount,
@@ -9,10 +7,11 @@ import { deleteAccount } from '../modules/accounts/delete-account'
 import { createInvitations } from '../modules/contacts/invitations.service'
 import { createAreas } from '../modules/modules'
 import type { Services } from '../services'
-import { blobsInUse, isInUse, listUsers } from './admin.repository'
+import { listUsers } from './admin.repository'
+import { createBlobChores } from './blob-chores'
 
 export function createAdmin(services: Services) {
-	const { blobs, db, events, signIns } = services
+	const { db, events, signIns } = services
 
 	async function accountOf(email: string) {
 		const account = await findAccount(db, email)
@@ -20,16 +19,8 @@ export function createAdmin(services: Services) {
 		return account
 	}
 
-	async function faultOf(key: string, sha256: string | null) {
-		const blob = await blobs.read(key)
-		// Its owner may have deleted it since it was listed.
-		if (!blob) return (await isInUse(db, key)) ? 'missing' : null
-		const hash = createHash('sha256')
-		for await (const chunk of blob.stream) hash.update(chunk as Buffer)
-		return hash.digest('hex') === sha256 ? null : 'damaged'
-	}
-
 	return {
+		blobs: createBlobChores(services),
 		listUsers: async () => listUsers(db),
 		invite: createInvitations(services).admit,
 
@@ -59,11 +50,6 @@ export function createAdmin(services: Services) {
 		async delete(email: string) {
 			const { id } = await accountOf(email)
 			await deleteAccount(services, createAreas(services), id)
-		},
-
-		async *verifyBlobs() {
-			for await (const { key, sha256, email } of blobsInUse(db))
-				yield { key, email, fault: await faultOf(key, sha256) }
 		}
 	}
 }

@@ -3,6 +3,7 @@ import { Command, InvalidArgumentError } from 'commander'
 
 import { MEGABYTE } from '../blobs/storage'
 import type { Admin } from './admin.service'
+import type { BlobReports } from './blob-chores'
 
 type Users = Awaited<ReturnType<Admin['listUsers']>>
 
@@ -53,7 +54,7 @@ export function createProgram(
 	const aboutUser = (
 		name: string,
 		description: string,
-		action: Exclude<keyof Admin, 'listUsers' | 'verifyBlobs'>,
+		action: Exclude<keyof Admin, 'listUsers' | 'blobs'>,
 		done: string
 	) =>
 		program
@@ -66,6 +67,23 @@ export function createProgram(
 					print(`${done} ${email}`)
 				})
 			)
+
+	const aboutBlobs = (done: string, chore: (admin: Admin) => BlobReports) =>
+		run(async admin => {
+			let total = 0
+			let faulty = 0
+			for await (const { key, email, fault } of chore(admin)) {
+				total++
+				if (!fault) continue
+				faulty++
+				print(`${fault}  ${key}  ${email}`)
+			}
+			if (faulty)
+				throw new Error(
+					`Blobs missing or damaged: ${faulty} of ${total}`
+				)
+			print(`Blobs ${done}: ${total}`)
+		})
 
 	program
 		.command('users')
@@ -112,22 +130,18 @@ export function createProgram(
 	program
 		.command('verify')
 		.description('check every blob against its hash')
-		.action(() =>
-			run(async admin => {
-				let total = 0
-				let faulty = 0
-				for await (const { key, email, fault } of admin.verifyBlobs()) {
-					total++
-					if (!fault) continue
-					faulty++
-					print(`${fault}  ${key}  ${email}`)
-				}
-				if (faulty)
-					throw new Error(
-						`Blobs missing or damaged: ${faulty} of ${total}`
-					)
-				print(`Blobs verified: ${total}`)
-			})
+		.action(() => aboutBlobs('verified', ({ blobs }) => blobs.verify()))
+	program
+		.command('save-blobs <folder>')
+		.description('copy the blobs that a backup folder lacks into it')
+		.action((folder: string) =>
+			aboutBlobs('saved', ({ blobs }) => blobs.saveTo(folder))
+		)
+	program
+		.command('load-blobs <folder>')
+		.description('copy the blobs that the store lacks from a backup folder')
+		.action((folder: string) =>
+			aboutBlobs('loaded', ({ blobs }) => blobs.loadFrom(folder))
 		)
 
 	return program

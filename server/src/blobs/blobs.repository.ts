@@ -23,15 +23,15 @@ const DOOMED = new Date(0).toISOString()
 
 const isLive = or(isNull(blobs.expires_at), gt(blobs.expires_at, now))
 
+export const isStored = and(isNotNull(blobs.sha256), isLive)
+
 export const usageOf = (db: Queries, ownerId: string | SQLWrapper) =>
 	db
 		.select({
 			bytes: sql`coalesce(sum(${blobs.size_bytes}), 0)`.mapWith(Number)
 		})
 		.from(blobs)
-		.where(
-			and(eq(blobs.owner_id, ownerId), isNotNull(blobs.sha256), isLive)
-		)
+		.where(and(eq(blobs.owner_id, ownerId), isStored))
 
 export const beginBlob = (
 	db: Queries,
