@@ -1,5 +1,6 @@
-// First, because libraries look for the global `crypto` as they load.
+// These come first, because other modules depend on them as they load.
 import '@/platform/crypto/crypto'
+import '@/config/zod.config'
 
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'

@@ -1,6 +1,7 @@
 import { DeviceNotice } from '@/components/screens/gate/DeviceNotice'
 import { useGate } from '@/hooks/useGate'
 import { useServices } from '@/hooks/useServices'
+import { OverlayProvider } from '@/providers/OverlayProvider'
 import { SessionProvider } from '@/providers/SessionProvider'
 
 import { Container } from './Container'
@@ -43,6 +44,10 @@ export function Navigation() {
 				/>
 			)
 		default:
-			return <DeviceNotice phase={phase} />
+			return (
+				<OverlayProvider>
+					<DeviceNotice phase={phase} />
+				</OverlayProvider>
+			)
 	}
 }

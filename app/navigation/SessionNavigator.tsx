@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
+import { SessionBanners } from '@/components/layout/SessionBanners'
 import { Rail } from '@/components/layout/tabs/Rail'
 import { useIsWide } from '@/hooks/useIsWide'
 
@@ -12,6 +13,7 @@ export function SessionNavigator() {
 	const isWide = useIsWide()
 	return (
 		<>
+			<SessionBanners />
 			<Tabs.Navigator
 				backBehavior='fullHistory'
 				screenOptions={{ headerShown: false, tabBarPosition: 'left' }}

@@ -20,12 +20,18 @@ const FLAT = {
 	])
 }
 
-/** An address names one screen, which opens over the list of the tab that its path begins with. */
-export function placeAt(path = '/app') {
-	const tab = TABS.find(tab => path.startsWith(`/app/${tab.path}`)) ?? TABS[0]
-	const stacked = (getStateFromPath(path, FLAT)?.routes ?? [])
+const screenAt = (path: string) =>
+	(getStateFromPath(path, FLAT)?.routes ?? [])
 		.filter(({ name }) => name in ROUTES)
 		.map(({ name, params }) => ({ name, params }))
+
+/** An address opens its screen over those of its parent paths, in the tab that it begins with. */
+export function placeAt(path = '/app') {
+	const tab = TABS.find(tab => path.startsWith(`/app/${tab.path}`)) ?? TABS[0]
+	const parents = [...path.replace(/\/*(\?.*)?$/, '').matchAll(/\//g)].map(
+		slash => path.slice(0, slash.index)
+	)
+	const stacked = [...parents, path].flatMap(screenAt)
 	return {
 		routes: [
 			{ name: tab.name, state: { routes: [{ name: BASE }, ...stacked] } }

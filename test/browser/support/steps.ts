@@ -71,6 +71,16 @@ export async function unlock(page: Page, passphrase: string) {
 	await expect(button(page, 'Unlock')).toBeHidden()
 }
 
+export async function tryWrongPassphrase(page: Page, times = 1) {
+	for (let count = 0; count < times; count++) {
+		await submit(page, { Passphrase: 'not the passphrase' }, 'Unlock')
+		await expect(button(page, 'Unlock')).toHaveAttribute(
+			'aria-busy',
+			'false'
+		)
+	}
+}
+
 export async function signIn(page: Page, login: Login, address = '/') {
 	await page.goto(address)
 	await enterPassword(page, login)

@@ -20,13 +20,13 @@ export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
 			trailing={
 				<View
 					className={cn(
-						'h-7 w-12 justify-center rounded-full px-[3px] web:transition-colors',
+						'h-7 w-12 justify-center rounded-full px-[3px]',
 						on ? 'bg-brand' : 'bg-edge'
 					)}
 				>
 					<View
 						className={cn(
-							'h-[22px] w-[22px] rounded-full bg-white web:transition-all',
+							'h-[22px] w-[22px] rounded-full bg-white web:motion-safe:transition-all',
 							on ? 'ml-5' : 'ml-0'
 						)}
 					/>
