@@ -10,7 +10,7 @@ import { z } from 'zod'
 
 import { plural } from '@/utils/format'
 
-export const MAX_REQUEST_LINES = 50
+const MAX_REQUEST_LINES = 50
 
 export const noteSchema = z
 	.string()
@@ -24,6 +24,22 @@ export const requestLinesSchema = z
 	.array(lineSchema('document name', LIMITS.titleLength))
 	.min(1, 'Name at least one document')
 	.max(MAX_REQUEST_LINES, `Ask for at most ${MAX_REQUEST_LINES} documents`)
+
+/** One name on each line. A pasted list may have bullets or numbers, and empty lines. */
+export const requestFormSchema = z.object({
+	lines: z
+		.string()
+		.transform(text =>
+			text
+				.split(/[\r\n]+/)
+				.map(line =>
+					line.replace(/^\s*([-*•–]|\d{1,2}[.)])(\s+|$)/, '').trim()
+				)
+				.filter(Boolean)
+		)
+		.pipe(requestLinesSchema),
+	note: noteSchema
+})
 
 /** Lines of a request, by position. A line with no documents is not applicable. */
 const answerSchema = z.object({

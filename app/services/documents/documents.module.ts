@@ -24,7 +24,8 @@ export function createDocumentServices(
 	const writer = createWriter(core, catalogue, messaging)
 	const uploads = createUploads(core, writer, cache)
 	const files = createFiles(core, catalogue, cache)
-	const shares = createShares(core, messaging, writer)
+	const exporting = createExports(core, files, uploads, tasks)
+	const shares = createShares(core, messaging, writer, exporting)
 	core.sync.inBackground(cache.trim())
 	core.sync.inBackground(core.platform.filePicker.sweep())
 
@@ -35,7 +36,7 @@ export function createDocumentServices(
 		shares,
 		documents: createDocuments(core, catalogue, writer),
 		imports: createImports(core, uploads, tasks),
-		exports: createExports(core, files, uploads, tasks),
+		exports: exporting,
 		requests: createRequests(core, messaging, shares)
 	}
 }

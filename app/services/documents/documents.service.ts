@@ -163,8 +163,8 @@ export function createDocuments(
 			await queueRemovals(ids.map(id => ({ document_id: id })))
 		},
 
-		/** Gives up someone else's document. */
-		leave: (id: string) =>
-			queueRemovals([{ document_id: id, user_id: me.id }])
+		/** Gives up other people's documents. */
+		leave: (ids: string[]) =>
+			queueRemovals(ids.map(id => ({ document_id: id, user_id: me.id })))
 	}
 }

@@ -38,18 +38,29 @@ export function createExports(
 		problems: string[],
 		progress: Progress
 	) {
-		const titles = ids.map(id => find(id)?.title ?? 'A document')
+		const documents = ids.map(find)
+		// Three clients' passports are told apart by their senders.
+		const mixed =
+			new Set(documents.map(document => document?.owner?.id)).size > 1
+		const titles = documents.map(document =>
+			[
+				mixed && document?.owner?.display_name,
+				document?.title ?? 'A document'
+			]
+				.filter(Boolean)
+				.join(' - ')
+		)
 		for (const [index, id] of ids.entries()) {
 			stopIfCancelled(progress)
 			progress.onProgress?.(index / ids.length)
 			try {
-				const { document, version, bytes } = await files.takeOut(
+				const { version, bytes } = await files.takeOut(
 					id,
 					undefined,
 					stepOf(progress, index, ids.length)
 				)
 				yield {
-					name: exportName(document.title, version.file_name),
+					name: exportName(titles[index] ?? '', version.file_name),
 					bytes
 				}
 			} catch (error) {

@@ -155,7 +155,7 @@ export function createFiles(
 			return file
 		},
 
-		/** A small JPEG, or null where the version has none. */
+		/** A small JPEG, or null where the version has none that can be read now. */
 		thumbnail: (
 			documentId: string,
 			{ id, thumbnail }: Version,
@@ -167,7 +167,7 @@ export function createFiles(
 							{ part: 'thumbnail', documentId, versionId: id },
 							thumbnail,
 							{}
-						)
+						).catch(() => null)
 					: null
 			)
 	}

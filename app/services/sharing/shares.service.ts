@@ -16,6 +16,7 @@ import { selectDocument } from '@/store/documents/documents.selectors'
 import { UserError } from '@/utils/user-error'
 
 import { errorOf } from '../documents/document-errors'
+import type { Exports } from '../documents/exports.service'
 import type { Edit, Writer } from '../documents/writer.service'
 import type { Core } from '../session/core.service'
 import type { ThreadServices } from '../threads/threads.module'
@@ -27,6 +28,8 @@ interface Sharing {
 	terms: Terms
 	note?: string
 	answer?: Answer
+	/** Shares a copy of the current version in place of each document that has several. */
+	currentOnly?: boolean
 }
 
 const sharingWith =
@@ -55,7 +58,8 @@ const sharingWith =
 export function createShares(
 	{ api, me, outbox, store }: Core,
 	{ threads }: ThreadServices,
-	writer: Writer
+	writer: Writer,
+	exporting: Exports
 ) {
 	const find = (id: string) => selectDocument(store.getState(), id)
 
@@ -128,11 +132,31 @@ export function createShares(
 		return documents
 	}
 
+	/** Null if the copying was cancelled. */
+	async function withoutOlderVersions(ids: string[]) {
+		const revised = ownDocuments(ids).flatMap(({ id, versions }) =>
+			versions.length > 1 ? id : []
+		)
+		const copies = await exporting.copy(revised)
+		return copies && ids.map(id => copies[revised.indexOf(id)] ?? id)
+	}
+
 	return {
-		/** Resolves once it is queued, to the threads that get a card. */
-		async send({ documentIds, to, terms, note = '', answer }: Sharing) {
-			const documents = ownDocuments(documentIds)
+		/** Resolves once it is queued, to the threads that get a card: none if it was cancelled. */
+		async send({
+			documentIds,
+			to,
+			terms,
+			note = '',
+			answer,
+			currentOnly
+		}: Sharing) {
 			if (!to.length) throw new UserError('Choose who gets it.')
+			const ids = currentOnly
+				? await withoutOlderVersions(documentIds)
+				: documentIds
+			if (!ids) return []
+			const documents = ownDocuments(ids)
 			const body: ShareBody = {
 				type: 'share',
 				documents: documents.map(({ id, title }) => ({ id, title })),
@@ -140,7 +164,7 @@ export function createShares(
 				note: noteSchema.parse(note),
 				answer
 			}
-			const overrides = knownRevocations(documentIds)
+			const overrides = knownRevocations(ids)
 			const behindUploads = documents
 				.filter(({ uploads }) => uploads.length > 0)
 				.map(({ id }) => `document:${id}`)

@@ -95,6 +95,15 @@ const sharesOf = (document: DocumentView) => [
 export const sharesThrough = (document: DocumentView, threadId: string) =>
 	sharesOf(document).filter(share => share.thread_id === threadId)
 
+/** Of a document that cannot be opened, only the server's rows can say. */
+export const isSharedThrough = (document: DocumentView, threadId: string) =>
+	document.problem
+		? !document.own ||
+			document.holders.some(({ thread_ids }) =>
+				thread_ids.includes(threadId)
+			)
+		: sharesThrough(document, threadId).length > 0
+
 export const selectThreadDocuments = createSelector(
 	[selectDocuments, (_state: RootState, threadId: string) => threadId],
 	(documents, threadId) =>

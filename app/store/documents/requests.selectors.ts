@@ -6,6 +6,7 @@ import {
 	selectDocumentMessages,
 	selectQueuedMessages
 } from '../threads/threads.selectors'
+import { isSharedThrough, selectDocument } from './documents.selectors'
 
 export interface RequestLine {
 	name: string
@@ -88,6 +89,17 @@ export const selectRequests = createSelector([selectByKey], requests =>
 		b.createdAt.localeCompare(a.createdAt)
 	)
 )
+
+/** The answers that are still shared with this user through the request's thread. */
+export const selectReceivedFor = (
+	state: RootState,
+	{ lines, threadId }: RequestView
+) =>
+	[...new Set(lines.flatMap(line => line.documentIds ?? []))]
+		.flatMap(id => selectDocument(state, id) ?? [])
+		.filter(
+			document => !document.own && isSharedThrough(document, threadId)
+		)
 
 export const owedOf = (lines: RequestLine[]) =>
 	lines.filter(line => !line.documentIds)

@@ -1,0 +1,22 @@
+import { Screen } from '@/components/layout/Screen'
+import { useAppSelector } from '@/hooks/useAppSelector'
+import type { ScreenProps } from '@/navigation/navigation.interface'
+
+import { selectDocument } from '@/store/documents/documents.selectors'
+
+import { MissingDocument } from './MissingDocument'
+import { OpenDocument } from './OpenDocument'
+
+export function DocumentScreen({ route }: ScreenProps<'Document'>) {
+	const { id } = route.params
+	const document = useAppSelector(state => selectDocument(state, id))
+	return (
+		<Screen>
+			{document ? (
+				<OpenDocument document={document} />
+			) : (
+				<MissingDocument id={id} />
+			)}
+		</Screen>
+	)
+}

@@ -1,0 +1,180 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Files from 'lucide-react-native/icons/files'
+import SearchX from 'lucide-react-native/icons/search-x'
+import Settings from 'lucide-react-native/icons/settings'
+import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { ListHeader } from '@/components/layout/header/ListHeader'
+import { Button } from '@/components/ui/button/Button'
+import { IconButton } from '@/components/ui/button/IconButton'
+import { SearchField } from '@/components/ui/field/SearchField'
+import { Segmented } from '@/components/ui/segmented/Segmented'
+import { EmptyState } from '@/components/ui/state/EmptyState'
+import { Skeleton } from '@/components/ui/state/Skeleton'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useAppSelector } from '@/hooks/useAppSelector'
+import { useIsWide } from '@/hooks/useIsWide'
+
+import {
+	selectOwnDocuments,
+	selectSharedWithMe
+} from '@/store/documents/documents.selectors'
+import { matcherFor } from '@/utils/matcher'
+
+import { AddButtons } from './AddButtons'
+import { DocumentList } from './DocumentList'
+import { DocumentToolbar } from './DocumentToolbar'
+
+export function Documents() {
+	const { open } = useAppNavigation()
+	const isWide = useIsWide()
+	const mine = useAppSelector(selectOwnDocuments)
+	const shared = useAppSelector(selectSharedWithMe)
+	const settled = useAppSelector(state => state.sync.settled)
+	const [wantsShared, setWantsShared] = useState(false)
+	const [query, setQuery] = useState('')
+	const [selected, setSelected] = useState<string[] | null>(null)
+
+	const showsShared = wantsShared && shared.length > 0
+	const all = showsShared ? shared : mine
+	const sought = useDeferredValue(query)
+	const found = useMemo(() => {
+		const matches = matcherFor(sought)
+		return all.filter(({ title }) => matches(title))
+	}, [all, sought])
+	const chosen = useMemo(() => {
+		const byId = new Map(
+			selected ? all.map(document => [document.id, document]) : []
+		)
+		return selected?.flatMap(id => byId.get(id) ?? [])
+	}, [all, selected])
+	const newCount = shared.filter(({ isNew }) => isNew).length
+
+	const toggle = useCallback(
+		(id: string) =>
+			setSelected(ids =>
+				ids?.includes(id)
+					? ids.filter(other => other !== id)
+					: [...(ids ?? []), id]
+			),
+		[]
+	)
+	function showOwn() {
+		setWantsShared(false)
+		setQuery('')
+	}
+
+	return (
+		<>
+			{chosen ? (
+				<ListHeader title={`${chosen.length} selected`}>
+					<Button
+						label='Select all'
+						variant='link'
+						onPress={() => setSelected(found.map(({ id }) => id))}
+					/>
+					<Button
+						label='Cancel'
+						variant='plain'
+						onPress={() => setSelected(null)}
+					/>
+				</ListHeader>
+			) : (
+				<ListHeader title='Documents'>
+					{all.length > 0 && (
+						<Button
+							label='Select'
+							variant='link'
+							onPress={() => setSelected([])}
+						/>
+					)}
+					<IconButton
+						label='Requests'
+						icon={ClipboardList}
+						onPress={() => open('Requests')}
+					/>
+					{!isWide && (
+						<IconButton
+							label='Settings'
+							icon={Settings}
+							onPress={() => open('Settings')}
+						/>
+					)}
+				</ListHeader>
+			)}
+
+			<View className='gap-3 px-4 pb-3'>
+				{shared.length > 0 && !chosen && (
+					<Segmented
+						label='Show'
+						value={showsShared}
+						onChange={setWantsShared}
+						options={[
+							{ value: false, label: 'Mine' },
+							{
+								value: true,
+								label: `Shared with me${newCount ? ` · ${newCount} new` : ''}`
+							}
+						]}
+					/>
+				)}
+				{all.length > 0 && (
+					<SearchField
+						label='Search by title'
+						value={query}
+						onChangeText={setQuery}
+					/>
+				)}
+				{all.length > 0 && !chosen && !showsShared && (
+					<View className='flex-row gap-3'>
+						<AddButtons
+							className='flex-1 px-2'
+							onImported={showOwn}
+						/>
+					</View>
+				)}
+			</View>
+
+			<View className='flex-1'>
+				{found.length > 0 ? (
+					<DocumentList
+						key={String(showsShared)}
+						documents={found}
+						selected={selected}
+						onToggle={toggle}
+					/>
+				) : (
+					<ScrollView contentContainerClassName='grow px-4'>
+						{all.length > 0 ? (
+							<EmptyState
+								icon={SearchX}
+								tone='soft'
+								title='No title matches'
+								message='Try other words, or fewer.'
+							/>
+						) : settled ? (
+							<EmptyState
+								icon={Files}
+								title='No documents yet'
+								message='Scan paper or import files. They are encrypted before they leave this device.'
+							>
+								<AddButtons onImported={showOwn} />
+							</EmptyState>
+						) : (
+							<Skeleton />
+						)}
+					</ScrollView>
+				)}
+			</View>
+
+			{chosen && (
+				<DocumentToolbar
+					documents={chosen}
+					own={!showsShared}
+					onDone={() => setSelected(null)}
+				/>
+			)}
+		</>
+	)
+}

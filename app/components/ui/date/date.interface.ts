@@ -1,0 +1,6 @@
+export interface DateDialogProps {
+	title: string
+	initial: Date
+	earliest: Date
+	onClose: (date?: Date) => void
+}
