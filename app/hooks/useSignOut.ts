@@ -7,13 +7,17 @@ export function useSignOut(loss: string) {
 	const { account } = useServices()
 	const { confirm } = useDialogs()
 
-	return useAction(async () => {
+	const [signOut, busy] = useAction(account.signOut)
+
+	async function ask() {
 		const confirmed = await confirm({
 			title: 'Sign out?',
 			message: `This erases Waxfold’s data from this device. ${loss}\n\nTo come back, you need your password and your passphrase.`,
 			action: 'Sign out',
 			danger: true
 		})
-		if (confirmed) await account.signOut()
-	})
+		if (confirmed) signOut()
+	}
+
+	return [ask, busy] as const
 }

@@ -1,29 +1,39 @@
-import { type ComponentType, createElement, lazy } from 'react'
+import { type ComponentType, createElement, useEffect, useState } from 'react'
+import { useErrorBoundary } from 'react-error-boundary'
 
-const failed = new Set<() => void>()
+import { LoadingState } from '@/components/ui/state/LoadingState'
 
-/** React remembers a failed load for ever, so each gets a fresh attempt. */
-export function forgetFailedLoads() {
-	failed.forEach(renew => renew())
-	failed.clear()
-}
+import { UserError } from '@/utils/user-error'
 
-/** A component that the web app fetches when it is first shown. */
+const NOT_LOADED =
+	'It could not be downloaded. Check your connection and try again, or reload the page.'
+
+/**
+ * A screen that the web app fetches when it is first shown. React's `lazy` would
+ * hold it back for 300 ms, and never try again after a failure.
+ */
 export function lazyScreen<Props extends object>(
 	load: () => Promise<ComponentType<Props>>
 ) {
-	const attempt = (): ComponentType<Props> =>
-		lazy(async () => {
-			try {
-				return { default: await load() }
-			} catch (error) {
-				failed.add(() => (loaded = attempt()))
-				throw error
-			}
-		})
-	let loaded = attempt()
+	let loaded: { screen: ComponentType<Props> } | undefined
+
+	async function fetchScreen() {
+		loaded ??= { screen: await load() }
+		return loaded
+	}
 
 	return function LazyScreen(props: Props) {
-		return createElement(loaded, props)
+		const [ready, setReady] = useState(loaded)
+		const { showBoundary } = useErrorBoundary()
+
+		useEffect(() => {
+			fetchScreen().then(setReady, (cause: unknown) =>
+				showBoundary(new UserError(NOT_LOADED, { cause }))
+			)
+		}, [showBoundary])
+
+		return ready
+			? createElement(ready.screen, props)
+			: createElement(LoadingState)
 	}
 }

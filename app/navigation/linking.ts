@@ -6,9 +6,10 @@ import {
 	getPathFromState,
 	getStateFromPath
 } from '@react-navigation/native'
+import { idSchema } from '@waxfold/protocol'
 
 import { ROUTES, TABS } from './routes.data'
-import { BASE } from './stacks'
+import { BASE, idOf } from './stacks'
 
 const FLAT = {
 	path: 'app',
@@ -22,7 +23,11 @@ const FLAT = {
 
 const screenAt = (path: string) =>
 	(getStateFromPath(path, FLAT)?.routes ?? [])
-		.filter(({ name }) => name in ROUTES)
+		.filter(
+			({ name, params }) =>
+				name in ROUTES &&
+				idSchema.optional().safeParse(idOf(params)).success
+		)
 		.map(({ name, params }) => ({ name, params }))
 
 /** An address opens its screen over those of its parent paths, in the tab that it begins with. */

@@ -43,5 +43,5 @@ test('one tab is active at a time, and "Use here" moves the session', async ({
 	await button(second, 'Use here').click()
 
 	await expect(heading(second, 'Settings')).toBeVisible()
-	await expect(heading(first, 'Open in another tab')).toBeVisible()
+	await expect(heading(first, 'In use in another tab')).toBeVisible()
 })

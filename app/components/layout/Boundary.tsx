@@ -1,20 +1,17 @@
-import { type PropsWithChildren, type ReactNode, Suspense } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 
 import { ErrorState } from '@/components/ui/state/ErrorState'
-import { LoadingState } from '@/components/ui/state/LoadingState'
-import { forgetFailedLoads } from '@/navigation/lazy-screen'
 
 import { describeError } from '@/services/api/error.api'
 
-/** Stands in for what is still loading, or has failed to draw. */
+/** Stands in for what has failed to draw, so that the rest of the app goes on. */
 export function Boundary({
 	header,
 	children
 }: PropsWithChildren<{ header?: ReactNode }>) {
 	return (
 		<ErrorBoundary
-			onReset={forgetFailedLoads}
 			fallbackRender={({ error, resetErrorBoundary }) => (
 				<>
 					{header}
@@ -26,7 +23,7 @@ export function Boundary({
 				</>
 			)}
 		>
-			<Suspense fallback={<LoadingState />}>{children}</Suspense>
+			{children}
 		</ErrorBoundary>
 	)
 }

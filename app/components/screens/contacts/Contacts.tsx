@@ -52,7 +52,7 @@ function NoContacts({ isSearch }: { isSearch: boolean }) {
 }
 
 export function Contacts() {
-	const { open } = useAppNavigation()
+	const { show } = useAppNavigation()
 	const isWide = useIsWide()
 	const contacts = useAppSelector(selectContacts)
 	const [query, setQuery] = useState('')
@@ -100,7 +100,7 @@ export function Contacts() {
 								icon={Users}
 								variant='quiet'
 								className='flex-1 px-2'
-								onPress={() => open('NewGroup')}
+								onPress={() => show('Messages', 'NewGroup')}
 							/>
 						</View>
 						{added && (

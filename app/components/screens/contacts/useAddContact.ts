@@ -27,7 +27,7 @@ export function useAddContact(onAdded: (person: KeyedPerson) => unknown) {
 		let person: KeyedPerson | null = null
 		const email = await prompt({
 			title: 'Add contact',
-			message: 'Enter the exact address that they signed up with.',
+			message: 'Enter their exact e-mail address.',
 			label: 'E-mail',
 			kind: 'email',
 			action: 'Add',

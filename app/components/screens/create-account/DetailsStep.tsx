@@ -28,7 +28,7 @@ export function DetailsStep({ details, onMailed }: DetailsStepProps) {
 			number={1}
 			of={3}
 			title='Create account'
-			message={`People on ${new URL(details.server).host} will find you by your e-mail address.`}
+			message={`Your e-mail address is how others on ${new URL(details.server).host} find you.`}
 			onBack={goBack}
 		>
 			<Field

@@ -28,7 +28,7 @@ export function DeviceNotice({ phase }: DeviceNoticeProps) {
 		case 'elsewhere':
 			return (
 				<Welcome
-					title='Open in another tab'
+					title='In use in another tab'
 					message='Waxfold works in one tab at a time. Drafts and anything unsent come with you.'
 				>
 					<Button

@@ -28,10 +28,7 @@ export function ChangePassphrase() {
 	)
 
 	return (
-		<FormScreen
-			header={<Header title='Change passphrase' />}
-			footer={<SubmitButton form={form} label='Change passphrase' />}
-		>
+		<FormScreen header={<Header title='Change passphrase' />}>
 			<Text tone='soft'>
 				Enter the password that you sign in with, then the new
 				passphrase. Your documents, messages and fingerprint stay as
@@ -47,6 +44,11 @@ export function ChangePassphrase() {
 				autoFocus
 			/>
 			<PassphraseFields form={form} known={[me.display_name, me.email]} />
+			<SubmitButton
+				form={form}
+				label='Change passphrase'
+				className='mt-2'
+			/>
 		</FormScreen>
 	)
 }

@@ -15,6 +15,7 @@ export function NoRecoveryNotice<Input extends FieldValues, Output>(
 	return (
 		<>
 			<Banner
+				role='note'
 				tone='seal'
 				message='If you lose it, nobody can recover your data, not even the server’s administrator. Write it down and keep it safe.'
 			/>

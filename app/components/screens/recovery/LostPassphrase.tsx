@@ -44,7 +44,7 @@ export function LostPassphrase() {
 			number={1}
 			of={2}
 			title='Lost passphrase'
-			message='Nobody can recover it, but there are ways to go on.'
+			message='Nobody can recover it, but you can go on.'
 			onBack={goBack}
 		>
 			<Card>

@@ -27,7 +27,7 @@ const OPTIONS = [
 	{
 		name: 'unread_mail',
 		title: 'E-mail about unread messages',
-		subtitle: 'One reminder, with nothing of what they say',
+		subtitle: 'One reminder, without their content',
 		icon: Mail
 	}
 ] as const

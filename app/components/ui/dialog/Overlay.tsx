@@ -18,6 +18,26 @@ interface OverlayProps {
 export const PANEL =
 	'rising z-10 overflow-hidden border border-line bg-surface web:shadow-2xl'
 
+// A browser has Esc, so there the backdrop is no stop for the keyboard.
+function Backdrop({
+	className,
+	onPress
+}: {
+	className: string
+	onPress: () => void
+}) {
+	return Platform.OS === 'web' ? (
+		<View className={className} {...{ onClick: onPress }} />
+	) : (
+		<Pressable
+			role='button'
+			aria-label='Dismiss'
+			className={className}
+			onPress={onPress}
+		/>
+	)
+}
+
 /** Covers the app and holds the focus. Esc, Back or a press outside closes it. */
 export function Overlay({
 	label,
@@ -48,12 +68,9 @@ export function Overlay({
 					style={{ paddingTop: top + 16 }}
 				>
 					{children}
-					<Pressable
-						role='button'
-						aria-label='Dismiss'
-						tabIndex={-1}
+					<Backdrop
 						className={cn(
-							'absolute inset-0 web:cursor-default',
+							'absolute inset-0',
 							dimmed && 'bg-scrim/60'
 						)}
 						onPress={() => onClose()}

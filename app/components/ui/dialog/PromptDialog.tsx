@@ -38,8 +38,11 @@ export function PromptDialog({
 		}
 	)
 
+	// What has been submitted cannot be called back.
+	const cancel = () => form.busy || onClose()
+
 	return (
-		<Dialog title={title} message={message} onClose={onClose}>
+		<Dialog title={title} message={message} onClose={cancel}>
 			<Field
 				form={form}
 				name='text'
@@ -54,7 +57,7 @@ export function PromptDialog({
 				{...answers}
 				busy={form.busy}
 				onAction={form.submit}
-				onCancel={onClose}
+				onCancel={cancel}
 			/>
 		</Dialog>
 	)
