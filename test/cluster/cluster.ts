@@ -25,14 +25,14 @@ export async function createSite(settings = {}) {
 	return site
 }
 
-export async function startProxy(servers, edit?) {
+export async function startProxy(servers, options?) {
 	const nginx = await startNginx(
 		dir,
 		servers.map(server => server.port),
-		edit
+		options
 	)
 	onTestFinished(() => nginx.stop())
-	return nginx.url
+	return nginx
 }
 
 async function startNode(env, logs) {
@@ -67,11 +67,12 @@ export async function startCluster(site?) {
 		startNode(env, logs)
 	])
 	const servers = nodes.map(node => ({ ...site, ...node }))
-	const url = await startProxy(servers)
+	const proxy = await startProxy(servers)
 	onTestFinished(() => stopClients())
 	return {
 		...site,
-		url,
+		url: proxy.url,
+		proxy,
 		servers,
 		lines,
 		logs,

@@ -8,8 +8,12 @@ const DOCUMENTED = join(__dirname, '../../deploy/nginx.conf')
 const TEMP_PATHS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
 
 /** nginx with the documented settings, taking the servers on `ports` in turn. */
-export async function startNginx(dir, ports, edit = location => location) {
-	const port = await freePort()
+export async function startNginx(
+	dir,
+	ports,
+	{ port, edit = config => config } = {}
+) {
+	port ??= await freePort()
 	const config = join(dir, `nginx-${port}.conf`)
 	await writeFile(
 		config,
@@ -27,5 +31,5 @@ export async function startNginx(dir, ports, edit = location => location) {
 		['-e', 'stderr', '-c', config],
 		{ readyUrl: url }
 	)
-	return { url, stop }
+	return { url, port, stop }
 }

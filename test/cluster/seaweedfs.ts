@@ -2,7 +2,7 @@ import { S3 } from '@aws-sdk/client-s3'
 import { randomBytes } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { expect } from 'vitest'
+import { vi } from 'vitest'
 
 import { freePort } from '../../dev/free-port'
 import { startProgram } from '../support/program'
@@ -66,7 +66,7 @@ export async function startSeaweedFs(dir) {
 		/** Resolves to the server settings that name a new, empty bucket. */
 		async createBucket() {
 			const Bucket = `waxfold-${randomBytes(4).toString('hex')}`
-			await expect.poll(() => s3.createBucket({ Bucket })).toBeDefined()
+			await vi.waitFor(() => s3.createBucket({ Bucket }), 60_000)
 			return {
 				S3_ENDPOINT: endpoint,
 				S3_BUCKET: Bucket,

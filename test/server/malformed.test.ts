@@ -118,6 +118,21 @@ test.each([
 	).toMatch(cause)
 })
 
+test.each([
+	[15_000_000, 0, /too many values/],
+	[400_000, 45_000_000, /schema/]
+])(
+	'%i empty objects and %i spaces are refused in a few words',
+	async (objects, spaces, cause) => {
+		const body = `{"writes":[${'{},'.repeat(objects)}{}]${' '.repeat(spaces)}}`
+		const token = owner.session.api.tokens.access()
+		expect(
+			(await request(server, routes.writeDocuments, { token, body })).body
+				.message
+		).toMatch(cause)
+	}
+)
+
 test('text that only looks unstorable is stored as it is', async () => {
 	const name = '\\u0000 <b>"O\'Neil"</b> 😀'
 	const body = JSON.stringify({

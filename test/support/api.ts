@@ -1,6 +1,7 @@
 import { KDF, SOCKET_PATH, encodeContext, routes } from '@waxfold/protocol'
-import { generateKeyPairSync, randomBytes, sign } from 'node:crypto'
+import { generateKeyPairSync, randomBytes, randomUUID, sign } from 'node:crypto'
 import { once } from 'node:events'
+import http from 'node:http'
 import { WebSocket } from 'ws'
 
 // The API with no client in between, for what a real client would never send.
@@ -46,6 +47,28 @@ export async function succeed(server, route, input?) {
 	if (status >= 300)
 		throw new Error(`${route.path}: ${status} ${body.message}`)
 	return body
+}
+
+/** Starts an upload whose bytes the caller writes to `stream`. */
+export function beginUpload(server, token, size) {
+	const path = pathOf(routes.uploadVersion, {
+		params: { id: randomUUID() },
+		query: { version_id: randomUUID() }
+	})
+	const stream = http.request(server.url + path, {
+		method: 'POST',
+		headers: {
+			authorization: `Bearer ${token}`,
+			'content-type': 'application/octet-stream',
+			'content-length': size
+		}
+	})
+	return {
+		stream,
+		status: once(stream, 'response').then(
+			([reply]) => reply.resume().statusCode
+		)
+	}
 }
 
 let rsaKey

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto'
+import { Readable } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
 
 import type { BlobStore } from '../blobs/blob-store.interface'
 import { createFolderStore } from '../blobs/folder-store'
@@ -9,33 +11,25 @@ type Fault = 'missing' | 'damaged' | null
 
 export type BlobReports = AsyncIterable<ListedBlob & { fault: Fault }>
 
+/** Only a sound blob is copied, so a good copy is never replaced by a bad one. */
 async function verify(
+	{ key, sha256 }: ListedBlob,
 	store: BlobStore,
-	{ key, sha256 }: ListedBlob
+	copyTo?: BlobStore
 ): Promise<Fault> {
 	const blob = await store.read(key)
 	if (!blob) return 'missing'
-	const hash = createHash('sha256')
-	for await (const chunk of blob.stream) hash.update(chunk as Buffer)
-	return hash.digest('hex') === sha256 ? null : 'damaged'
+	const bytes = await buffer(blob.stream)
+	if (createHash('sha256').update(bytes).digest('hex') !== sha256)
+		return 'damaged'
+	await copyTo?.write(key, { size: blob.size, stream: Readable.from(bytes) })
+	return null
 }
 
-/** A blob never changes, so one that is there at its full size is not copied again. */
-async function copy(
-	from: BlobStore,
-	to: BlobStore,
-	listed: ListedBlob
-): Promise<Fault> {
-	const present = await to.read(listed.key)
-	present?.stream.destroy()
-	if (present?.size === listed.size_bytes) return null
-	const blob = await from.read(listed.key)
-	if (!blob) return 'missing'
-	await to.write(listed.key, blob)
-	const fault = await verify(to, listed)
-	// The next run must not take it for a good copy.
-	if (fault && !present) await to.remove(listed.key)
-	return fault
+async function sizeIn(store: BlobStore, key: string) {
+	const blob = await store.read(key)
+	blob?.stream.destroy()
+	return blob?.size
 }
 
 export function createBlobChores({ blobs, db }: Services) {
@@ -50,14 +44,25 @@ export function createBlobChores({ blobs, db }: Services) {
 		}
 	}
 
-	async function* copyAll(from: BlobStore, to: BlobStore): BlobReports {
-		await to.check()
-		yield* each(blob => copy(from, to, blob))
-	}
-
 	return {
-		verify: () => each(blob => verify(blobs, blob)),
-		saveTo: (folder: string) => copyAll(blobs, createFolderStore(folder)),
-		loadFrom: (folder: string) => copyAll(createFolderStore(folder), blobs)
+		verify: () => each(blob => verify(blob, blobs)),
+
+		/** A blob never changes, so one that is there at its full size is not copied again. */
+		async *saveTo(folder: string): BlobReports {
+			const backup = createFolderStore(folder)
+			await backup.check()
+			yield* each(async blob =>
+				(await sizeIn(backup, blob.key)) === blob.size_bytes
+					? null
+					: verify(blob, blobs, backup)
+			)
+		},
+
+		loadFrom: (folder: string) =>
+			each(
+				async blob =>
+					(await verify(blob, blobs)) &&
+					verify(blob, createFolderStore(folder), blobs)
+			)
 	}
 }

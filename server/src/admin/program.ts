@@ -139,7 +139,7 @@ export function createProgram(
 		)
 	program
 		.command('load-blobs <folder>')
-		.description('copy the blobs that the store lacks from a backup folder')
+		.description('replace missing and damaged blobs from a backup folder')
 		.action((folder: string) =>
 			aboutBlobs('loaded', ({ blobs }) => blobs.loadFrom(folder))
 		)

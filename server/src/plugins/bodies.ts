@@ -1,28 +1,38 @@
 import plugin from 'fastify-plugin'
-import { validatorCompiler } from 'fastify-type-provider-zod'
-import type { z } from 'zod'
+import { z } from 'zod'
 
 import { Refusal } from '../refusal'
+import { faultOfJson } from './json-faults'
 
-const HARMLESS_ESCAPE = /\\\\|\\ud[89ab]..\\ud[c-f]../gi
-const NUL_OR_SURROGATE = /\\u(0000|d[89a-f])/i
+/** Naming a fault means listing them all, which in a larger body could exhaust the memory. */
+const EXPLAINED_LENGTH = 2_000_000
 
-/** JSON can only carry what PostgreSQL cannot store as an escape. */
-const isStorable = (json: string) =>
-	!json.includes('\\u') ||
-	!NUL_OR_SURROGATE.test(json.replace(HARMLESS_ESCAPE, ' '))
+const invalid = (message: string) => new Refusal('invalid', message)
 
 /** Reads requests and writes replies by their zod schemas. */
 export const bodies = plugin(async app => {
 	const parseJson = app.getDefaultJsonParser('error', 'error')
 
-	app.setValidatorCompiler(validatorCompiler)
+	app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
+		const compiled = z.compile(schema)
+		return input => {
+			const { data, error } = compiled.safeParse(input)
+			const issue = error?.issues[0]
+			return issue
+				? {
+						error: invalid(
+							`${issue.path.join('.') || httpPart}: ${issue.message}`
+						)
+					}
+				: { value: data }
+		}
+	})
+
 	// Parsing drops whatever the schema does not name, so a whole row cannot leak.
-	app.setSerializerCompiler<z.ZodType>(
-		({ schema }) =>
-			reply =>
-				JSON.stringify(schema.parse(reply))
-	)
+	app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+		const compiled = z.compile(schema)
+		return reply => JSON.stringify(compiled.parse(reply))
+	})
 
 	app.removeAllContentTypeParsers()
 	// An upload stays unread until its handler streams it.
@@ -33,16 +43,23 @@ export const bodies = plugin(async app => {
 	app.addContentTypeParser<string>(
 		'application/json',
 		{ parseAs: 'string' },
-		(request, text, done) =>
+		(request, text, done) => {
+			const fault = faultOfJson(text)
+			if (fault) return done(invalid(fault))
 			void parseJson(request, text, (error, body: unknown) => {
-				if (!error && !isStorable(text))
+				const schema =
+					text.length > EXPLAINED_LENGTH &&
+					request.routeOptions.schema?.body
+				if (
+					!error &&
+					schema instanceof z.ZodType &&
+					!z.validate(schema, body)
+				)
 					done(
-						new Refusal(
-							'invalid',
-							'Text cannot hold a NUL character or half of a surrogate pair.'
-						)
+						invalid('The body does not follow this route’s schema.')
 					)
 				else done(error, body)
 			})
+		}
 	)
 })

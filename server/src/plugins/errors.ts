@@ -14,14 +14,6 @@ const FOREIGN_KEY_VIOLATION = '23503'
 
 function refusalFor(error: FastifyError): Refusal {
 	if (error instanceof Refusal) return error
-	if (error.validation?.[0]) {
-		const { instancePath, message } = error.validation[0]
-		const field = instancePath.slice(1).replaceAll('/', '.')
-		return new Refusal(
-			'invalid',
-			`${field || error.validationContext}: ${message}`
-		)
-	}
 	if (error.statusCode === 413)
 		return new Refusal(
 			'too_large',
@@ -62,6 +54,7 @@ export function answerError(
 	// Browsers read no answer until their whole upload has been taken.
 	request.raw.removeAllListeners('readable').resume()
 	reply
+		.removeHeader('connection')
 		.status(status)
 		.type('application/json')
 		.send({ code, message, stored: details.stored })

@@ -1,8 +1,9 @@
 import { routes } from '@waxfold/protocol'
 import { randomBytes, randomUUID } from 'node:crypto'
 
+import { VIEW } from '../documents'
 import { SIGNED_IN, answers } from './answers'
-import { VIEW, intercepted } from './scene'
+import { intercepted } from './scene'
 
 const HOLDERS = answers('not_found', 'ok')
 const OWNER = answers('forbidden', 'forbidden')

@@ -4,8 +4,7 @@ import { sourceOf } from '@/libs/bytes'
 
 import { befriend, signUp } from '../../support/client'
 import { group, say, settle } from '../../support/threads'
-
-export const VIEW = { permission: 'view', expires_at: null }
+import { queueShare } from '../documents'
 
 /** The owner has a group with the viewer, and has shared a document through it. The stranger knows neither. */
 export async function setScene(server) {
@@ -25,11 +24,7 @@ export async function setScene(server) {
 		file: sourceOf(randomBytes(100)),
 		thumbnail: { jpeg: randomBytes(100) }
 	})
-	await owner.session.shares.send({
-		documentIds: [documentId],
-		to: [threadId],
-		terms: VIEW
-	})
+	await queueShare(owner, { id: documentId }, threadId)
 	await settle(...clients)
 
 	// They must not see what the tests change and put back.
