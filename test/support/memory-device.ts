@@ -1,6 +1,7 @@
 import { sourceOf } from '@/libs/bytes'
 import { createEmitter } from '@/utils/emitter'
 
+import { memoryImaging } from './memory-imaging'
 import { collect, createDisk, memoryStorage } from './memory-storage'
 
 export const fileOf = (name, bytes, type = '') => ({
@@ -93,7 +94,7 @@ export function memoryDevice(serverUrl, disk = createDisk()) {
 			open: async url => void hands.opened.push(url),
 			openSettings: async () => void hands.settingsOpened++
 		},
-		imaging: { thumbnail: async () => null }
+		imaging: memoryImaging()
 	}
 
 	return { platform, hands, disk }
