@@ -1,13 +1,15 @@
 import { routes } from '@waxfold/protocol'
+import pLimit from 'p-limit'
 
 import { fromBase64 } from '@/libs/bytes'
 import { claimsOf, unwrapKey } from '@/libs/e2ee/envelope'
-import { openMessage } from '@/libs/e2ee/message'
+import { openMessage, sealMessage } from '@/libs/e2ee/message'
 import { previewOf } from '@/libs/messages/entries'
 import { selectMessages } from '@/store/threads/messages.selectors'
 import { selectThread } from '@/store/threads/threads.selectors'
 
 import { startClient } from './client'
+import { newClientId } from './forgery'
 
 export const threadOf = (client, id) => selectThread(client.state, id)
 
@@ -141,3 +143,24 @@ export async function resetKeys(server, old) {
 	await client.session.sync.catchUp()
 	return client
 }
+
+/** Sends any body past the outbox, as a changed or a newer app might. */
+export async function sendRaw(client, id, body, clear = {}) {
+	const { chain, last } = threadOf(client, id)
+	const { api, crypto, identity } = client.session
+	const header = { client_id: newClientId(), silent: false }
+	const message = await sealMessage(crypto, identity, chain.at(-1), header, {
+		seen: last.number,
+		body
+	})
+	return api.call(routes.sendMessage, {
+		params: { id },
+		body: { ...message, ...clear }
+	})
+}
+
+/** Quickly adds many messages, in no set order. */
+export const fill = (client, id, count, textOf = _index => 'filler') =>
+	pLimit(32).map(Array(count).keys(), index =>
+		sendRaw(client, id, { type: 'text', text: textOf(index) })
+	)

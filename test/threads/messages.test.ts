@@ -1,7 +1,5 @@
-import { routes } from '@waxfold/protocol'
 import { describe, expect, it } from 'vitest'
 
-import { sealMessage } from '@/libs/e2ee/message'
 import { selectInbox } from '@/store/threads/inbox.selectors'
 import {
 	selectMessages,
@@ -9,13 +7,14 @@ import {
 } from '@/store/threads/messages.selectors'
 
 import { befriend, signIn } from '../support/client'
-import { ciphers, newClientId } from '../support/forgery'
 import { setStage } from '../support/stage'
 import {
 	directThread,
+	fill,
 	messageWith,
 	messagesOf,
 	say,
+	sendRaw,
 	settle,
 	textsOf,
 	threadOf,
@@ -32,28 +31,6 @@ async function conversation(...texts) {
 	await settle(a, b)
 	return { a, b, id, first: await messageWith(a, id, texts[0]) }
 }
-
-/** Sends any body, as a changed or a newer app might. */
-async function sendRaw(client, id, body, { silent = false, ...clear } = {}) {
-	const { chain, last } = threadOf(client, id)
-	const { api, identity } = client.session
-	const header = { client_id: newClientId(), silent }
-	const message = await sealMessage(ciphers, identity, chain.at(-1), header, {
-		seen: last.number,
-		body
-	})
-	return api.call(routes.sendMessage, {
-		params: { id },
-		body: { ...message, ...clear }
-	})
-}
-
-const fill = (client, id, count) =>
-	Promise.all(
-		Array.from({ length: count }, () =>
-			sendRaw(client, id, { type: 'text', text: 'filler' })
-		)
-	)
 
 describe('changing a message', () => {
 	it('applies edits, reactions and pins for everyone, without counting them as unread', async () => {

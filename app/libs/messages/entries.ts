@@ -127,3 +127,6 @@ export function scrubbed(pins: PinList, entry: Entry): Entry {
 			}
 		: entry
 }
+
+export const reactionOf = ({ reactions }: MessageView, userId: string) =>
+	reactions.find(reaction => reaction.user_ids.includes(userId))?.emoji

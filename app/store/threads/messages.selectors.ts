@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
+import { epochAt } from '@/libs/e2ee/epoch'
 import {
 	messageIdOf,
 	pageOf,
@@ -15,7 +16,11 @@ import { type Reference, isEffect } from '@/schemas/message.schema'
 
 import type { OutboxItem } from '../outbox/outbox.slice'
 import type { RootState } from '../store'
-import { selectCircle, selectQueuedMessages } from './threads.selectors'
+import {
+	type ThreadView,
+	selectCircle,
+	selectQueuedMessages
+} from './threads.selectors'
 
 export interface ShownMessage extends MessageView {
 	/** Set until the server has it. */
@@ -120,3 +125,12 @@ export const selectPinned = createSelector(
 			.filter(message => message.pinned)
 			.sort((a, b) => b.number - a.number)
 )
+
+/** Of those whom a message was written to, the ids of who has read it. */
+export const readersOf = (
+	{ chain, read }: ThreadView,
+	{ number, sender_id }: ShownMessage
+) =>
+	(epochAt(chain, number)?.members ?? [])
+		.map(({ id }) => id)
+		.filter(id => id !== sender_id && (read[id] ?? 0) >= number)

@@ -178,3 +178,11 @@ export const selectDocumentMessages = createSelector(
 			})
 		)
 )
+
+/** What the user calls a person. */
+export function selectName(state: RootState, userId: string | undefined) {
+	const { me, pins } = selectCircle(state)
+	return userId === me.id
+		? 'You'
+		: (pins[userId ?? '']?.display_name ?? 'Someone')
+}
