@@ -7,7 +7,7 @@ import { readImageHeader } from '@/libs/scan/image-header'
 import { COPY_QUALITY } from '@/libs/scan/quality'
 import { UserError } from '@/utils/user-error'
 
-import type { HeicToJpeg } from './canvas/heic.worker'
+import type { HeicToJpeg } from './canvas/heic-worker'
 import type { Developer } from './imaging.interface'
 
 const MOST_WORKERS = 4
@@ -34,13 +34,13 @@ function connect<Api>(worker: Worker) {
 
 const startDarkroom = () =>
 	connect<Darkroom>(
-		new Worker(new URL('./canvas/darkroom.worker', window.location.href))
+		new Worker(new URL('./canvas/darkroom-worker', window.location.href))
 	)
 
 /** The decoder's memory never shrinks, so each file gets a worker of its own. */
 function heicToJpeg(file: Bytes) {
 	const decoder = connect<HeicToJpeg>(
-		new Worker(new URL('./canvas/heic.worker', window.location.href))
+		new Worker(new URL('./canvas/heic-worker', window.location.href))
 	)
 	return decoder.call(convert => convert(file)).finally(decoder.end)
 }
@@ -72,6 +72,8 @@ export function createDeveloper(): Developer {
 		shrink,
 		scan: (...job) => run(room => room.scan(...job)),
 		print: (...job) => run(room => room.print(...job)),
+		// A browser reads the originals, so there are no copies.
+		sweep: async () => {},
 
 		async admit(file) {
 			const { type, width, height } = readImageHeader(file)

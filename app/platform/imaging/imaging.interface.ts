@@ -31,8 +31,6 @@ export interface PhotoSources {
 	pickPhotos(options: { multiple: boolean }): Promise<PickedFile[]>
 	/** What the camera or the library returned after the system had closed the app behind it. */
 	recoverPhotos(): Promise<PickedFile[]>
-	/** Deletes the plain copies that pickers and decoders left behind. */
-	sweep(): Promise<void>
 }
 
 export interface Developer extends Darkroom {
@@ -43,6 +41,8 @@ export interface Developer extends Darkroom {
 	 * `scan` and `print` take what it returns.
 	 */
 	admit(file: Bytes): Promise<Bytes>
+	/** Deletes the plain copies that pickers and decoders left behind. */
+	sweep(): Promise<void>
 }
 
 export interface Imaging extends PhotoSources, Developer {

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import {
 	type ImagePickerAsset,
 	getPendingResultAsync,
@@ -10,8 +10,6 @@ import {
 import type { PickedFile } from '../files/files.interface'
 import { CameraDenied } from './camera-denied'
 import type { PhotoSources } from './imaging.interface'
-
-const COPY_FOLDERS = ['ImagePicker', 'ImageManipulator']
 
 function pickedCopy({ uri, fileName, mimeType }: ImagePickerAsset): PickedFile {
 	const copy = new File(uri)
@@ -57,12 +55,5 @@ export const photoSources: PhotoSources = {
 	async recoverPhotos() {
 		const result = await getPendingResultAsync()
 		return result && 'assets' in result ? photosOf(result) : []
-	},
-
-	async sweep() {
-		for (const name of COPY_FOLDERS) {
-			const folder = new Directory(Paths.cache, name)
-			if (folder.exists) folder.delete()
-		}
 	}
 }

@@ -60,7 +60,6 @@ export const photoSources: PhotoSources = {
 		return Array.from(output ?? [], pickedFile)
 	},
 
-	// A page outlives its file dialog, and reads the originals.
-	recoverPhotos: async () => [],
-	sweep: async () => {}
+	// A page outlives its file dialog.
+	recoverPhotos: async () => []
 }

@@ -106,7 +106,7 @@ function fillFrom(grid: Grid, bare: number[]) {
 function toPixels({ cells, width, height }: Grid, tint: number): Pixels {
 	const data = new Uint8ClampedArray(4 * cells.length).fill(255)
 	const scale = (channel: typeof red, cell: number) =>
-		(255 * (channel(cell) + 1)) / (channel(tint) + 1)
+		(255 * (channel(cell) || 1)) / (channel(tint) || 1)
 	cells.forEach((cell, index) => {
 		data[4 * index] = scale(red, cell)
 		data[4 * index + 1] = scale(green, cell)

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-manipulator'
 
 import type { Bytes } from '@/libs/bytes'
+import { createPacer } from '@/libs/pacer'
 import { createDarkroom } from '@/libs/scan/darkroom'
 import { readImageHeader } from '@/libs/scan/image-header'
 import { COPY_QUALITY } from '@/libs/scan/quality'
@@ -18,7 +19,7 @@ import { createSkiaDecoder } from './skia-raster'
 const WORKING_SIZE = 2800
 const OPAQUE_TYPES = ['jpeg', 'heic']
 
-const pause = () => new Promise<void>(resolve => setTimeout(resolve))
+const pause = createPacer()
 const decodeUpright = createSkiaDecoder(skia, pause)
 
 /** Android skips pixels when it shrinks by more than half, so this goes in halves. */

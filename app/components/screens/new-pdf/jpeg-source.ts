@@ -1,0 +1,3 @@
+export const jpegSource = (base64: string) => ({
+	uri: `data:image/jpeg;base64,${base64}`
+})
