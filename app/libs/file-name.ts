@@ -16,8 +16,6 @@ function split(name: string) {
 		: { stem: name, extension: '' }
 }
 
-export const extensionOf = (fileName: string) => split(fileName).extension
-
 /** The title that an imported file starts with. */
 export const titleFrom = (fileName: string) =>
 	[

@@ -6,10 +6,11 @@ import { createPacer } from './pacer'
 
 const SLICE_BYTES = 1_048_576
 
-/** Stores the files uncompressed, and asks for each only when the one before has been handed on. */
-export async function* zipChunks(
-	files: AsyncIterable<{ name: string; bytes: Bytes }>
-) {
+/** Resolves to null for a file that is left out. */
+type Load = () => Promise<{ name: string; bytes: Bytes } | null>
+
+/** Stores the files uncompressed. It lets go of each before it loads the next. */
+export async function* zipChunks(loads: Load[]) {
 	const ready: Bytes[] = []
 	const zip = new Zip((error, chunk) => {
 		if (error) throw error
@@ -18,17 +19,25 @@ export async function* zipChunks(
 	const unique = createNamer()
 	const pause = createPacer()
 
-	for await (const { name, bytes } of files) {
-		const entry = new ZipPassThrough(unique(name))
+	async function* add(load: Load) {
+		const file = await load()
+		if (!file) return
+		const entry = new ZipPassThrough(unique(file.name))
 		zip.add(entry)
-		for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+		for (
+			let offset = 0;
+			offset < file.bytes.length;
+			offset += SLICE_BYTES
+		) {
 			// A copy, so that whoever keeps a chunk does not keep the whole file.
-			entry.push(bytes.slice(offset, offset + SLICE_BYTES))
+			entry.push(file.bytes.slice(offset, offset + SLICE_BYTES))
 			yield* ready.splice(0)
 			await pause()
 		}
 		entry.push(new Uint8Array(), true)
 	}
+
+	for (const load of loads) yield* add(load)
 	zip.end()
 	yield* ready
 }

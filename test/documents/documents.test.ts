@@ -2,6 +2,8 @@ import { LIMITS, routes } from '@waxfold/protocol'
 import { unzipSync } from 'fflate'
 import { createHash } from 'node:crypto'
 import { request } from 'node:http'
+import { setFlagsFromString } from 'node:v8'
+import { runInNewContext } from 'node:vm'
 import { PDFDocument } from 'pdf-lib'
 import { describe, expect, it } from 'vitest'
 
@@ -195,6 +197,26 @@ describe('import and export', () => {
 			['.._etc_ a_b_.txt', '../etc: a/b?'],
 			['_CON.txt', 'CON']
 		])
+	})
+
+	it('holds one file at a time in memory while it packs a ZIP', async () => {
+		setFlagsFromString('--expose-gc')
+		const [a] = await people('Ann')
+		const ids = []
+		for (const title of 'abcde')
+			ids.push(await storeDocument(a, title, noise(MB)))
+		const { takeOut } = a.session.files
+		const opened = []
+		const held = []
+		a.session.files.takeOut = async (...call) => {
+			const file = await takeOut(...call)
+			opened.push(new WeakRef(file.bytes.buffer))
+			runInNewContext('gc()')
+			held.push(opened.filter(ref => ref.deref()).length)
+			return file
+		}
+		await a.session.exports.zip(ids, 'All')
+		expect(held).toEqual([1, 1, 1, 1, 1])
 	})
 
 	it('combines PDFs in the chosen order', async () => {

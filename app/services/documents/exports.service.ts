@@ -9,12 +9,7 @@ import { UserError } from '@/utils/user-error'
 import { describeError, isPassing } from '../api/error.api'
 import type { Core } from '../session/core.service'
 import type { Files } from './files.service'
-import {
-	type Progress,
-	type Tasks,
-	stepOf,
-	stopIfCancelled
-} from './tasks.service'
+import { type Progress, type Tasks, stepOf } from './tasks.service'
 import type { Uploads } from './uploads.service'
 
 /** The plain ZIP format counts bytes in 32 bits. */
@@ -33,46 +28,36 @@ export function createExports(
 		versionId: crypto.randomId()
 	})
 
-	async function* wholeFiles(
-		ids: string[],
-		problems: string[],
-		progress: Progress
-	) {
-		const documents = ids.map(find)
+	/** A file that cannot be had adds to `problems`, and the others go on. */
+	function loadsOf(ids: string[], problems: string[], progress: Progress) {
 		// Three clients' passports are told apart by their senders.
-		const mixed =
-			new Set(documents.map(document => document?.owner?.id)).size > 1
-		const titles = documents.map(document =>
-			[
-				mixed && document?.owner?.display_name,
-				document?.title ?? 'A document'
-			]
-				.filter(Boolean)
-				.join(' - ')
-		)
-		for (const [index, id] of ids.entries()) {
-			stopIfCancelled(progress)
-			progress.onProgress?.(index / ids.length)
-			try {
-				const { version, bytes } = await files.takeOut(
-					id,
-					undefined,
-					stepOf(progress, index, ids.length)
-				)
-				yield {
-					name: exportName(titles[index] ?? '', version.file_name),
-					bytes
+		const mixed = new Set(ids.map(id => find(id)?.owner?.id)).size > 1
+		return ids.map((id, index) => {
+			const { title = 'A document', owner } = find(id) ?? {}
+			const label =
+				mixed && owner ? `${owner.display_name} - ${title}` : title
+			const step = stepOf(progress, index, ids.length)
+			return async () => {
+				step.onProgress?.(0)
+				try {
+					const { version, bytes } = await files.takeOut(
+						id,
+						undefined,
+						step
+					)
+					return { name: exportName(label, version.file_name), bytes }
+				} catch (error) {
+					if (isPassing(error) || progress.signal?.aborted)
+						throw error
+					problems.push(
+						`“${label}” was left out. ${describeError(error)}`
+					)
+					if (problems.length === ids.length)
+						throw new UserError(problems.join('\n'))
+					return null
 				}
-			} catch (error) {
-				if (isPassing(error)) throw error
-				problems.push(
-					`“${titles[index]}” was left out. ${describeError(error)}`
-				)
 			}
-		}
-		stopIfCancelled(progress)
-		if (problems.length === ids.length)
-			throw new UserError(problems.join('\n'))
+		})
 	}
 
 	async function copy(id: string, progress: Progress) {
@@ -102,7 +87,6 @@ export function createExports(
 					versionId,
 					progress
 				)
-				stopIfCancelled(progress)
 				await exporter.save({
 					name: exportName(document.title, version.file_name),
 					type: version.type,
@@ -128,7 +112,7 @@ export function createExports(
 					await exporter.save({
 						name: exportName(title, 'Documents.zip'),
 						type: 'application/zip',
-						chunks: zipChunks(wholeFiles(ids, problems, progress))
+						chunks: zipChunks(loadsOf(ids, problems, progress))
 					})
 					return problems
 				}
@@ -158,7 +142,6 @@ export function createExports(
 						stepOf(progress, index, ids.length + 1)
 					async function* parts() {
 						for (const [index, id] of ids.entries()) {
-							stopIfCancelled(progress)
 							const { document, bytes } = await files.takeOut(
 								id,
 								undefined,
@@ -167,7 +150,7 @@ export function createExports(
 							yield { title: document.title, bytes }
 						}
 					}
-					const { combinePdfs } = await import('@/libs/pdf/combine')
+					const { combinePdfs } = await import('@/libs/pdf/pdf')
 					const { bytes } = await combinePdfs(parts())
 					const combined = newIds()
 					await uploads.save(

@@ -15,7 +15,7 @@ import { DivergedError } from '../sync/sync.service'
 import type { Catalogue } from './catalogue.service'
 import { NO_LONGER_SHARED, errorOf } from './document-errors'
 import type { FileCache } from './file-cache'
-import type { Progress } from './tasks.service'
+import { type Progress, stopIfCancelled } from './tasks.service'
 
 const THUMBNAILS_AT_ONCE = 4
 const DOWNLOADS = {
@@ -151,6 +151,7 @@ export function createFiles(
 			if (!document.canDownload)
 				throw new UserError('It was shared for viewing only.')
 			const file = await readVersion(document, versionId, progress)
+			stopIfCancelled(progress)
 			await mark(document, file.version, true)
 			return file
 		},

@@ -1,11 +1,13 @@
 import UserPlus from 'lucide-react-native/icons/user-plus'
 
-import { Card } from '@/components/ui/list/Card'
-import { ListRow } from '@/components/ui/list/ListRow'
+import { Button } from '@/components/ui/button/Button'
 import { Section } from '@/components/ui/list/Section'
 import { PeoplePicker } from '@/components/ui/picker/PeoplePicker'
 import type { PersonOption } from '@/components/ui/picker/picker.interface'
-import { useAppNavigation } from '@/hooks/useAppNavigation'
+
+import { cn } from '@/utils/cn'
+
+import { useAddContact } from '../contacts/useAddContact'
 
 interface RecipientsProps {
 	options: PersonOption[]
@@ -13,24 +15,27 @@ interface RecipientsProps {
 	onChange: (selected: string[]) => void
 }
 
-export function Recipients(picker: RecipientsProps) {
-	const { open } = useAppNavigation()
+export function Recipients({ options, selected, onChange }: RecipientsProps) {
+	const addContact = useAddContact(({ id }) =>
+		onChange([...new Set([...selected, id])])
+	)
 	return (
 		<Section title='To'>
-			{picker.options.length > 0 ? (
-				<PeoplePicker {...picker} />
-			) : (
-				<Card>
-					<ListRow
-						title='Add contact'
-						subtitle='You have no contacts yet'
-						icon={UserPlus}
-						tone='link'
-						chevron
-						onPress={() => open('Contacts')}
-					/>
-				</Card>
+			{options.length > 0 && (
+				<PeoplePicker
+					options={options}
+					selected={selected}
+					onChange={onChange}
+				/>
 			)}
+			<Button
+				label='Add contact'
+				icon={UserPlus}
+				variant={options.length ? 'link' : 'quiet'}
+				compact
+				className={cn(options.length > 0 && '-mb-3 -mt-1 self-start')}
+				onPress={addContact}
+			/>
 		</Section>
 	)
 }

@@ -4,6 +4,7 @@ import Upload from 'lucide-react-native/icons/upload'
 
 import type { MenuItem } from '@/components/ui/menu/menu.interface'
 import { useOverlay } from '@/hooks/useOverlay'
+import { useScanDocument } from '@/hooks/useScanDocument'
 import { useSession } from '@/hooks/useSession'
 
 import { useImportReport } from '../documents/useImportReport'
@@ -20,7 +21,7 @@ interface Need {
 export function useDocumentSources() {
 	const { imports } = useSession()
 	const present = useOverlay()
-
+	const scanDocument = useScanDocument()
 	const report = useImportReport()
 
 	return ({ onChosen, ...scan }: Need): MenuItem[] => {
@@ -34,7 +35,11 @@ export function useDocumentSources() {
 						<DocumentPicker initial={[]} onClose={close} />
 					)).then(hand)
 			},
-
+			{
+				label: 'Scan',
+				icon: ScanLine,
+				onPress: () => scanDocument(scan).then(id => id && hand([id]))
+			},
 			{
 				label: 'Import',
 				icon: Upload,
