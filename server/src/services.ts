@@ -3,6 +3,7 @@ import { createS3Store } from './blobs/s3-store'
 import { createStorage } from './blobs/storage'
 import { openDatabase } from './db/database'
 import { openEvents } from './events/events'
+import type { Role } from './events/listener'
 import { createLimits } from './limits/limits'
 import type { Log } from './log'
 import { createMailer } from './mail/mailer'
@@ -10,8 +11,8 @@ import { createSignIns } from './modules/sign-ins/sign-ins.service'
 import type { Settings } from './settings'
 
 /** What the routes, the sweeps and the admin commands build on. */
-export async function openServices(settings: Settings, log: Log) {
-	const events = await openEvents(settings.DATABASE_URL, log)
+export async function openServices(settings: Settings, log: Log, role: Role) {
+	const events = await openEvents(settings.DATABASE_URL, role, log)
 	const db = openDatabase(settings, log)
 	const blobs = settings.S3_BUCKET
 		? createS3Store(settings)

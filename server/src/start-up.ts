@@ -1,4 +1,5 @@
 import { applyMigrations } from './db/migrate'
+import type { Role } from './events/listener'
 import { type Log, rootCause } from './log'
 import { openServices } from './services'
 import type { Settings } from './settings'
@@ -10,14 +11,15 @@ const unusable = (what: string, error: unknown) =>
 export async function startUp(
 	settings: Settings,
 	log: Log,
-	migrationsFolder: string
+	migrationsFolder: string,
+	role: Role = 'server'
 ) {
 	await applyMigrations(settings.DATABASE_URL, migrationsFolder).catch(
 		(error: unknown) => {
 			throw unusable('the database at DATABASE_URL', error)
 		}
 	)
-	const services = await openServices(settings, log)
+	const services = await openServices(settings, log, role)
 	await services.blobs.check().catch(async (error: unknown) => {
 		await services.close()
 		throw unusable(

@@ -4,7 +4,11 @@ import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { expect, onTestFinished, test } from 'vitest'
 
-import { opensWhole, queueDocument, queueShare } from '../server/documents'
+import {
+	opensWhole,
+	queueRandomDocument,
+	queueShare
+} from '../server/random-documents'
 import { befriend, signIn, signUp } from '../support/client'
 import { DIST } from '../support/production'
 import { scratchFolder } from '../support/scratch-folder'
@@ -30,13 +34,13 @@ test('a backup opens on a new device, and a device that had seen newer data says
 	const [ann, bob] = [await signUp(lost, 'Ann'), await signUp(lost, 'Bob')]
 	await befriend(ann, bob)
 	const threadId = await directThread(ann, bob)
-	const lease = await queueDocument(ann, 'Lease', 600_000)
+	const lease = await queueRandomDocument(ann, 'Lease', 600_000)
 	await queueShare(ann, lease, threadId)
 	await say(ann, threadId, 'Before the backup')
 	const saved = await textsOf(ann, threadId)
 	await followGuide('Backing up', { ...lost.env, BACKUP })
 
-	const will = await queueDocument(ann, 'Will')
+	const will = await queueRandomDocument(ann, 'Will')
 	await say(ann, threadId, 'After the backup')
 	await settle(ann, bob)
 	await Promise.all([lost.proxy, ...lost.servers].map(part => part.stop()))

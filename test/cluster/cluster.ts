@@ -1,4 +1,4 @@
-import { afterAll, onTestFinished } from 'vitest'
+import { beforeAll, onTestFinished } from 'vitest'
 
 import { freePort } from '../../dev/free-port'
 import { stopClients } from '../support/client'
@@ -9,9 +9,15 @@ import { createSurroundings } from '../support/surroundings'
 import { startNginx } from './nginx'
 import { startSeaweedFs } from './seaweedfs'
 
-const dir = await scratchFolder(afterAll)
-export const store = await startSeaweedFs(dir)
-afterAll(() => store.stop())
+let dir
+export let store
+
+beforeAll(async () => {
+	let removeFolder
+	dir = await scratchFolder(remove => (removeFolder = remove))
+	store = await startSeaweedFs(dir)
+	return () => store.stop().then(removeFolder)
+})
 
 /** An empty database and an empty bucket, which last until the test ends. */
 export async function createSite(settings = {}) {

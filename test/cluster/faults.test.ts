@@ -2,11 +2,14 @@ import fc from 'fast-check'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 
-import { selectDocument } from '@/store/documents/documents.selectors'
-
-import { opensWhole, queueDocument, queueShare } from '../server/documents'
 import { sample } from '../server/mutations'
+import {
+	opensWhole,
+	queueRandomDocument,
+	queueShare
+} from '../server/random-documents'
 import { befriend, signIn, signUp } from '../support/client'
+import { documentOf } from '../support/documents'
 import { group, messagesOf } from '../support/threads'
 import { startCluster, store } from './cluster'
 
@@ -52,7 +55,7 @@ test(
 				kind => `${client.login.name} ${kind} ${round}`
 			)
 			await client.session.threads.say(threadId, text)
-			const document = await queueDocument(client, title, 1_500_000)
+			const document = await queueRandomDocument(client, title, 1_500_000)
 			await queueShare(client, document, threadId)
 			queued.get(client).push(text, title)
 			documents.push(document)
@@ -109,9 +112,7 @@ test(
 			expect(await opensWhole(newDevice, document), document.title).toBe(
 				true
 			)
-			expect(
-				selectDocument(newDevice.state, document.id).versions
-			).toHaveLength(1)
+			expect(documentOf(newDevice, document.id).versions).toHaveLength(1)
 		}
 
 		// A day later, both servers' sweeps have left exactly one blob for each document.

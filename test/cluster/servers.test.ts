@@ -1,7 +1,11 @@
 import { LIMITS } from '@waxfold/protocol'
 import { expect, test } from 'vitest'
 
-import { opensWhole, queueDocument, queueShare } from '../server/documents'
+import {
+	opensWhole,
+	queueRandomDocument,
+	queueShare
+} from '../server/random-documents'
 import { befriend, signIn, signUp } from '../support/client'
 import { directThread, say, textsOf } from '../support/threads'
 import { startCluster, startProxy } from './cluster'
@@ -26,7 +30,7 @@ test('a message and a share sent through one server arrive live through the othe
 	await expect.poll(() => heard).toContain('message.new')
 	await expect.poll(() => textsOf(bob, threadId)).toEqual(['Hello'])
 
-	const document = await queueDocument(ann, 'Lease')
+	const document = await queueRandomDocument(ann, 'Lease')
 	await queueShare(ann, document, threadId)
 	await expect.poll(() => heard).toContain('share.new')
 	expect(await opensWhole(bob, document)).toBe(true)
@@ -44,7 +48,7 @@ test('suspending signs a user out on both servers', async () => {
 test('a file of exactly 50 MB passes through the documented proxy into the store', async () => {
 	const cluster = await startCluster()
 	const ann = await signUp(cluster, 'Ann')
-	const document = await queueDocument(ann, 'Scans', LIMITS.fileBytes)
+	const document = await queueRandomDocument(ann, 'Scans', LIMITS.fileBytes)
 	await ann.drained()
 	expect(await opensWhole(await signIn(cluster, ann.login), document)).toBe(
 		true
@@ -57,7 +61,7 @@ test('a proxy that caps bodies at 1 MB: the message names a limit on the serverâ
 		edit: config => config.replace(/(client_max_body_size) \w+/, '$1 1m')
 	})
 	const ann = await signUp({ ...cluster, url: capped.url }, 'Ann')
-	const document = await queueDocument(ann, 'Scans', 5_000_000)
+	const document = await queueRandomDocument(ann, 'Scans', 5_000_000)
 	await ann.drained()
 	const [failed] = ann.state.outbox.items
 	expect(failed.error).toContain('limit on the serverâ€™s side')

@@ -8,7 +8,7 @@ import { createProgram } from '../../server/src/admin/program'
 import { createAccount, openSocket } from '../support/api'
 import { signIn, signUp } from '../support/client'
 import { scratchFolder } from '../support/scratch-folder'
-import { opensWhole, queueDocument } from './documents'
+import { opensWhole, queueRandomDocument } from './random-documents'
 import { peerOf, serverForTest } from './use-server'
 
 /** Like the real command, it shares nothing with the server but its database and blobs. */
@@ -31,7 +31,7 @@ async function startWithAdmin() {
 async function userWithDocuments(server, ...titles) {
 	const client = await signUp(server, 'Ann Lee')
 	const documents = await Promise.all(
-		titles.map(title => queueDocument(client, title, 300_000))
+		titles.map(title => queueRandomDocument(client, title, 300_000))
 	)
 	await client.drained()
 	return { client, documents, email: client.login.email }

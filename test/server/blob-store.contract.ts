@@ -1,10 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
-import { expect, test } from 'vitest'
+import { beforeAll, expect, test } from 'vitest'
 
 /** What the server relies on, whichever store it is given. */
-export function blobStoreContract(store, unusableStore) {
+export function blobStoreContract(createStores) {
+	let store, unusableStore
+	beforeAll(async () => void ([store, unusableStore] = await createStores()))
+
 	const write = (key, bytes) =>
 		store.write(key, { size: bytes.length, stream: Readable.from([bytes]) })
 

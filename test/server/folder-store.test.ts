@@ -5,7 +5,8 @@ import { createFolderStore } from '../../server/src/blobs/folder-store'
 import { scratchFolder } from '../support/scratch-folder'
 import { blobStoreContract } from './blob-store.contract'
 
-blobStoreContract(
-	createFolderStore(await scratchFolder(afterAll)),
-	createFolderStore(join(__filename, 'under-a-file'))
+const folder = await scratchFolder(afterAll)
+
+blobStoreContract(() =>
+	[folder, join(__filename, 'under-a-file')].map(createFolderStore)
 )

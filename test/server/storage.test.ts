@@ -5,7 +5,7 @@ import { expect, test, vi } from 'vitest'
 
 import { beginUpload, createAccount } from '../support/api'
 import { signIn, signUp } from '../support/client'
-import { opensWhole, queueDocument } from './documents'
+import { opensWhole, queueRandomDocument } from './random-documents'
 import { serverForTest } from './use-server'
 
 function upload(server, { access_token }, size) {
@@ -19,11 +19,11 @@ test('a file of exactly 50 MB is stored, and one byte more is refused before enc
 	const ann = await signUp(server, 'Ann')
 	const sealing = vi.spyOn(ann.platform.blobs, 'write')
 	await expect(
-		queueDocument(ann, 'Over', LIMITS.fileBytes + 1)
+		queueRandomDocument(ann, 'Over', LIMITS.fileBytes + 1)
 	).rejects.toThrow('50 MB')
 	expect(sealing).not.toHaveBeenCalled()
 
-	const document = await queueDocument(ann, 'Exact', LIMITS.fileBytes)
+	const document = await queueRandomDocument(ann, 'Exact', LIMITS.fileBytes)
 	await ann.drained()
 	expect(await opensWhole(await signIn(server, ann.login), document)).toBe(
 		true
@@ -51,9 +51,9 @@ test('a quota holds for uploads at the same moment, and for each user alone', as
 test('a file over the quota is kept on the device, and fits once another is deleted', async () => {
 	const server = await serverForTest({ QUOTA_MB: 10 })
 	const ann = await signUp(server, 'Ann')
-	const first = await queueDocument(ann, 'First', 6_000_000)
+	const first = await queueRandomDocument(ann, 'First', 6_000_000)
 	await ann.drained()
-	await queueDocument(ann, 'Second', 6_000_000)
+	await queueRandomDocument(ann, 'Second', 6_000_000)
 	await ann.drained()
 	const [failed] = ann.state.outbox.items
 	expect(failed.error).toContain('10 MB of storage')
@@ -87,7 +87,7 @@ test('a disk that fills in mid-upload gives a 503, which the client retries by i
 		return reply
 	}
 
-	const document = await queueDocument(ann, 'Lease', 20_000_000)
+	const document = await queueRandomDocument(ann, 'Lease', 20_000_000)
 	await ann.drained()
 	expect(statuses).toEqual([503, 204])
 	expect(await server.blobs.keys()).toHaveLength(1)
@@ -132,7 +132,7 @@ test('an upload that is cut off leaves nothing behind', async () => {
 test('sweeps at the same moment take an upload that nothing used for a day, and no other blob', async () => {
 	const server = await serverForTest()
 	const ann = await signUp(server, 'Ann')
-	await queueDocument(ann, 'Lease')
+	await queueRandomDocument(ann, 'Lease')
 	await ann.drained()
 	const used = await server.blobs.keys()
 	await upload(server, await createAccount(server), 1000)

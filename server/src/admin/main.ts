@@ -10,7 +10,8 @@ const program = createProgram(async command => {
 	const services = await startUp(
 		readSettings(process.env),
 		createLog('warn', process.stderr),
-		join(import.meta.dirname, 'migrations')
+		join(import.meta.dirname, 'migrations'),
+		'admin'
 	)
 	await command(createAdmin(services)).finally(services.close)
 })

@@ -65,5 +65,5 @@ export const doomBlobsOf = (db: Queries, ownerId: string) =>
 export const doomExpiredBlobs = (db: Queries) =>
 	setExpiry(db, DOOMED, lte(blobs.expires_at, now))
 
-export const forgetBlob = (db: Queries, key: string) =>
-	db.delete(blobs).where(eq(blobs.key, key))
+export const forgetBlobs = (db: Queries, keys: string[]) =>
+	db.delete(blobs).where(inArray(blobs.key, keys))

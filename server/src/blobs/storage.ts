@@ -15,6 +15,7 @@ import type { BlobStore, ByteStream } from './blob-store.interface'
 import * as ledger from './blobs.repository'
 
 export const MEGABYTE = 1024 * 1024
+const REMOVALS_AT_ONCE = 32
 
 /** Leaves the request open if the store fails, so that it can still be answered. */
 async function* hashing(request: Readable, hash: Hash) {
@@ -55,9 +56,11 @@ export function createStorage(
 	/** What it cannot remove now stays in the ledger for the next sweep. */
 	async function remove(doomed: string[] | Promise<string[]>) {
 		try {
-			for (const key of await doomed) {
-				await store.remove(key)
-				await ledger.forgetBlob(db, key)
+			const keys = await doomed
+			for (let at = 0; at < keys.length; at += REMOVALS_AT_ONCE) {
+				const batch = keys.slice(at, at + REMOVALS_AT_ONCE)
+				await Promise.all(batch.map(store.remove))
+				await ledger.forgetBlobs(db, batch)
 			}
 		} catch (err) {
 			log.warn({ err }, 'Could not remove a blob yet')

@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events'
 
 import type { Transaction } from '../db/database'
 import type { Log } from '../log'
-import { PEERS, openListener } from './listener'
+import { PEERS, type Role, openListener } from './listener'
 
 const EVENTS = 'waxfold_events'
 const SIGN_INS = 'waxfold_sign_ins'
@@ -32,7 +32,7 @@ interface Heard {
 }
 
 /** Carries events to this server's sockets at once, and to other servers in batches. */
-export async function openEvents(databaseUrl: string, log: Log) {
+export async function openEvents(databaseUrl: string, role: Role, log: Log) {
 	const heard = new EventEmitter<Heard>()
 	let timer: NodeJS.Timeout | undefined
 	let outgoing = ''
@@ -47,7 +47,7 @@ export async function openEvents(databaseUrl: string, log: Log) {
 		}
 	}
 
-	const listener = await openListener(databaseUrl, log, {
+	const listener = await openListener(databaseUrl, role, log, {
 		channels: {
 			[EVENTS]: receive,
 			[SIGN_INS]: userId => heard.emit('signInsChanged', userId)

@@ -4,12 +4,14 @@ import pg from 'pg'
 import { connectionOptions } from '../db/database'
 import type { Log } from '../log'
 
-const NAME = 'waxfold-events'
+/** The admin command holds no sockets, so its coming and going concerns nobody. */
+export type Role = 'server' | 'admin'
+
 const BEAT_MS = 1000
 
 /** The other servers on this database, by their listening connections. */
 export const PEERS = `select pid from pg_stat_get_activity(null)
-	where application_name = '${NAME}' and pid <> pg_backend_pid()
+	where application_name = 'waxfold-server' and pid <> pg_backend_pid()
 	and datid = (select oid from pg_database where datname = current_database())`
 
 interface Handlers {
@@ -20,10 +22,16 @@ interface Handlers {
 }
 
 /** Keeps one LISTEN connection open, for ever. */
-export async function openListener(url: string, log: Log, handlers: Handlers) {
+export async function openListener(
+	url: string,
+	role: Role,
+	log: Log,
+	handlers: Handlers
+) {
 	const closing = new AbortController()
 	let current: pg.Client | null = null
 	let knownPeers: string | null = null
+	let turn: Promise<unknown> = Promise.resolve()
 
 	function drop(client: pg.Client, err: unknown) {
 		void client.end()
@@ -34,11 +42,13 @@ export async function openListener(url: string, log: Log, handlers: Handlers) {
 		handlers.onLoss()
 	}
 
-	const query = (client: pg.Client, text: string, values?: string[]) =>
-		client.query<{ pid: number }>(text, values).catch((error: unknown) => {
-			drop(client, error)
-			throw error
-		})
+	function query(client: pg.Client, text: string, values?: string[]) {
+		const result = turn.then(() =>
+			client.query<{ pid: number }>(text, values)
+		)
+		turn = result.catch((error: unknown) => drop(client, error))
+		return result
+	}
 
 	async function connect() {
 		const client = new pg.Client({
@@ -50,7 +60,7 @@ export async function openListener(url: string, log: Log, handlers: Handlers) {
 		const { rows } = await query(
 			client,
 			`select pg_backend_pid() as pid, set_config('application_name', $1, false)`,
-			[NAME]
+			[`waxfold-${role}`]
 		)
 		client.on('notification', ({ channel, processId, payload = '' }) => {
 			if (processId !== rows[0]?.pid)

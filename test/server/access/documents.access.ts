@@ -1,7 +1,7 @@
 import { routes } from '@waxfold/protocol'
 import { randomBytes, randomUUID } from 'node:crypto'
 
-import { VIEW } from '../documents'
+import { VIEW } from '../../support/documents'
 import { SIGNED_IN, answers } from './answers'
 import { intercepted } from './scene'
 

@@ -1,10 +1,7 @@
-import { randomBytes, randomUUID } from 'node:crypto'
-
-import { sourceOf } from '@/libs/bytes'
-
 import { befriend, signUp } from '../../support/client'
+import { documentOf, noise, storeDocument } from '../../support/documents'
 import { group, say, settle } from '../../support/threads'
-import { queueShare } from '../documents'
+import { queueShare } from '../random-documents'
 
 /** The owner has a group with the viewer, and has shared a document through it. The stranger knows neither. */
 export async function setScene(server) {
@@ -12,18 +9,13 @@ export async function setScene(server) {
 		['Owner', 'Viewer', 'Stranger'].map(name => signUp(server, name))
 	)
 	const [owner, viewer, stranger] = clients
-	const [documentId, versionId] = [randomUUID(), randomUUID()]
 	await befriend(owner, viewer)
 	const threadId = await group(owner, [viewer])
 	await say(owner, threadId, 'Hello')
-	await owner.session.uploads.save({
-		documentId,
-		versionId,
-		title: 'Lease',
-		fileName: 'lease.bin',
-		file: sourceOf(randomBytes(100)),
-		thumbnail: { jpeg: randomBytes(100) }
+	const documentId = await storeDocument(owner, 'Lease', noise(100), {
+		thumbnail: { jpeg: noise(100) }
 	})
+	const versionId = documentOf(owner, documentId).current.id
 	await queueShare(owner, { id: documentId }, threadId)
 	await settle(...clients)
 

@@ -27,6 +27,10 @@ export const getAccount = async (db: Queries, id: string) =>
 export const lockAccount = async (tx: Transaction, id: string) =>
 	existing(await byId(tx, id).for('no key update'))
 
+/** Also holds back anyone who would add a row that refers to the account. */
+export const lockForDeletion = async (tx: Transaction, id: string) =>
+	existing(await byId(tx, id).for('update'))
+
 export const findAccount = async (db: Queries, email: string) =>
 	(await db.select().from(users).where(eq(users.email, email))).at(0)
 

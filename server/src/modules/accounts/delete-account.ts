@@ -1,7 +1,7 @@
 import { transact } from '../../db/database'
 import type { Services } from '../../services'
 import type { ServerModule } from '../module.interface'
-import { deleteAccountRow, lockAccount } from './accounts.repository'
+import { deleteAccountRow, lockForDeletion } from './accounts.repository'
 
 export const deleteAccount = (
 	{ db, signIns, storage }: Services,
@@ -9,7 +9,7 @@ export const deleteAccount = (
 	userId: string
 ) =>
 	transact(db, async tx => {
-		await lockAccount(tx, userId)
+		await lockForDeletion(tx, userId)
 		await signIns.end(tx, userId)
 		for (const area of areas) await area.beforeAccountDeleted?.(tx, userId)
 		await storage.releaseAllOf(tx, userId)
