@@ -33,7 +33,7 @@ const project = platform => {
 			'/node_modules/(@react-native/|react-native-[^/]+/(dist/)?)(babel|plugin)'
 		],
 		moduleNameMapper: {
-			'\\.css$': '<rootDir>/test/phone/support/no-styles.ts',
+			'\\.(css|html)$': '<rootDir>/test/phone/support/asset.ts',
 			'^@/(.*)$': '<rootDir>/app/$1'
 		},
 		setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts']

@@ -8,6 +8,7 @@ export async function showImage(file: Blob, title: string): Promise<Surface> {
 	const image = new Image()
 	image.alt = title
 	image.draggable = false
+	image.decoding = 'sync'
 	await new Promise((loaded, failed) => {
 		image.onload = loaded
 		image.onerror = failed

@@ -45,10 +45,7 @@ async function run(job: ViewerJob) {
 	const head = new Uint8Array(await file.slice(0, SNIFF_BYTES).arrayBuffer())
 	surface =
 		sniffType(head) === PDF_TYPE
-			? await showPdf(await openPdf(file, askPassword), {
-					pageChange: reportPlace,
-					layoutChange: () => layOut()
-				})
+			? await showPdf(await openPdf(file, askPassword), reportPlace)
 			: await showImage(file, job.title)
 	if (job.watermark) makeViewOnly(job.watermark)
 	stage.ariaLabel = job.title

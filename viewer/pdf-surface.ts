@@ -1,7 +1,8 @@
 import {
 	AnnotationEditorType,
 	AnnotationMode,
-	type PDFDocumentProxy
+	type PDFDocumentProxy,
+	PixelsPerInch
 } from 'pdfjs-dist/legacy/build/pdf.mjs'
 import {
 	EventBus,
@@ -15,6 +16,7 @@ import { type Surface, room, sheet, stage } from './stage'
 const WIDEST_PX = 1000
 /** Beyond this, pdf.js sharpens only the part in view. iOS allows no larger canvas. */
 const CANVAS_PIXELS = 5_242_880
+const PAGE_POINTS = 600
 const REDRAW_AFTER_MS = 150
 /** pdf.js appends an icon's file name, which here lands in the fragment. */
 const NOTE_ICON =
@@ -34,11 +36,28 @@ function describePage({ source, pageNumber, isDetailView, error }: Drawn) {
 	source.div.classList.toggle('undrawn', Boolean(error))
 }
 
+/**
+ * A scan's pages can differ tenfold in size, and pdf.js has one scale for all.
+ * So each page is given the unit of length that makes it `PAGE_POINTS` wide.
+ */
+function evenOutWidths(pdf: PDFDocumentProxy) {
+	const getPage = pdf.getPage.bind(pdf)
+	pdf.getPage = async number => {
+		const page = await getPage(number)
+		const width = page.getViewport({ scale: 1 }).width / page.userUnit
+		return Object.defineProperty(page, 'userUnit', {
+			value: PAGE_POINTS / width,
+			configurable: true
+		})
+	}
+}
+
 /** pdf.js draws pages as they come into view, and releases all but the nearest ten. */
 export async function showPdf(
 	pdf: PDFDocumentProxy,
-	on: { pageChange(): void; layoutChange(): void }
+	onPageChange: () => void
 ): Promise<Surface> {
+	evenOutWidths(pdf)
 	await pdf.getPage(1)
 	sheet.className = 'pdfViewer'
 	const eventBus = new EventBus()
@@ -63,23 +82,14 @@ export async function showPdf(
 	viewer.setDocument(pdf)
 	eventBus.on('pagerendered', describePage)
 	await new Promise(ready => eventBus.on('pagesinit', ready))
-	eventBus.on('pagechanging', on.pageChange)
-	eventBus.on('pagesloaded', on.layoutChange)
-
-	function fittingScale() {
-		let widest = 1
-		for (let index = 0; index < pdf.numPages; index++) {
-			const { width, scale } = viewer.getPageView(index)
-			widest = Math.max(widest, width / scale)
-		}
-		return Math.min(room().width, WIDEST_PX) / widest
-	}
+	eventBus.on('pagechanging', onPageChange)
 
 	return {
 		pages: pdf.numPages,
 		page: () => viewer.currentPageNumber,
 		zoomTo(zoom, origin) {
-			const scale = zoom * fittingScale()
+			const width = zoom * Math.min(room().width, WIDEST_PX)
+			const scale = width / PAGE_POINTS / PixelsPerInch.PDF_TO_CSS_UNITS
 			if (origin)
 				return viewer.updateScale({
 					scaleFactor: scale / viewer.currentScale,
