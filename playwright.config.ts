@@ -16,7 +16,8 @@ export default defineConfig({
 		actionTimeout: 30_000,
 		screenshot: 'only-on-failure',
 		launchOptions: chromiumOptions(
-			'--host-resolver-rules=MAP vault.test 127.0.0.1'
+			'--host-resolver-rules=MAP vault.test 127.0.0.1',
+			'--use-fake-device-for-media-stream'
 		)
 	}
 })

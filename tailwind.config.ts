@@ -1,3 +1,4 @@
+import nativewind from 'nativewind/preset'
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
 
@@ -13,7 +14,7 @@ const geist = (face: string) => [`Geist_${face}`, 'system-ui', 'sans-serif']
 
 export default {
 	content: ['./app/{components,navigation,providers}/**/*.{ts,tsx}'],
-	presets: [require('nativewind/preset')],
+	presets: [nativewind],
 	// The variables follow the system. NativeWind's own "media" mode throws in development.
 	darkMode: 'class',
 	// Phones choose a weight by its font file, so each weight is a family.

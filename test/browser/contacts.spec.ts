@@ -1,8 +1,9 @@
 import { fingerprintGroups } from '@/libs/e2ee/public-identity'
 
 import { befriend } from '../support/client'
+import { resetKeys } from '../support/threads'
 import { expect, newLogin, test } from './support/fixtures'
-import { resetKeys } from './support/recovery'
+import { rollBack } from './support/recovery'
 import {
 	button,
 	dialog,
@@ -35,7 +36,7 @@ test('a contact is added by e-mail and verified, and a changed fingerprint must 
 	await button(page, 'Mark as verified').click()
 	await expect(text(page, 'You have verified this fingerprint')).toBeVisible()
 
-	const reset = await resetKeys(server, ben.login)
+	const reset = await resetKeys(server, ben)
 	await expect(page.getByRole('alert')).toContainText(
 		'Their fingerprint has changed'
 	)
@@ -100,4 +101,23 @@ test('menus and dialogs work by right click and keyboard, and removing can be un
 	await expect
 		.poll(() => client.state.contacts.entities[ben.me.id]?.kind)
 		.toBe('blocked')
+})
+
+test('a server that has gone back in time is shown, and the user can go on', async ({
+	server,
+	newUser,
+	newClient
+}) => {
+	const [ada, ben] = await Promise.all([newUser('Ada'), newClient('Ben')])
+	const { page } = ada
+	await rollBack(server, ada, ben)
+	await expect(page.getByRole('alert')).toContainText(
+		'The server has older data'
+	)
+
+	await button(page, 'Review').click()
+	await button(page, 'Go on').click()
+	await expect(dialog(page)).toContainText('Up to date with the server')
+	await button(page, 'OK').click()
+	await expect(page.getByRole('alert')).toHaveCount(0)
 })

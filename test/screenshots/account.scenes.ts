@@ -1,5 +1,7 @@
+import type { Route } from '@playwright/test'
+
 import { newLogin } from '../browser/support/fixtures'
-import { resetKeys, resetPassword } from '../browser/support/recovery'
+import { resetPassword, rollBack } from '../browser/support/recovery'
 import {
 	button,
 	choosePassphrase,
@@ -8,11 +10,13 @@ import {
 	field,
 	heading,
 	menuItem,
+	signIn,
 	submit,
 	text,
 	tryWrongPassphrase
 } from '../browser/support/steps'
 import { befriend } from '../support/client'
+import { resetKeys } from '../support/threads'
 import { LONG_NAME } from './words.data'
 
 export async function joining({ scene, server, origins, newDevice }) {
@@ -119,7 +123,7 @@ export async function contacts({ scene, server, newClient, newUser }) {
 	await scene(page, 'verified')
 
 	await button(page, 'Back').click()
-	await resetKeys(server, others[0].login)
+	await resetKeys(server, others[0])
 	await text(page, 'Fingerprint changed').waitFor()
 	await button(page, 'More').first().click()
 	await scene(page, 'menu')
@@ -155,4 +159,30 @@ export async function settings({ scene, server, newUser }) {
 	await page.context().setOffline(true)
 	await text(page, 'Offline.').waitFor()
 	await scene(page, 'banners')
+}
+
+export async function troubles({ scene, server, newClient, newDevice }) {
+	const [client, other, page] = await Promise.all([
+		newClient('Ada Quill'),
+		newClient('Clinic'),
+		newDevice({ serviceWorkers: 'block' })
+	])
+	const held = new Promise<Route>(hold =>
+		page.route('**/me', hold, { times: 1 })
+	)
+	await signIn(page, client.login)
+	await scene(page, 'loading')
+	await (await held).continue()
+
+	await page.route('**/*.js', route => route.abort())
+	await button(page, 'New PDF').click()
+	await button(page, 'Try again').waitFor()
+	await scene(page, 'screen-not-loaded')
+	await page.unrouteAll()
+	await button(page, 'Try again').click()
+	await heading(page, 'New PDF').waitFor()
+
+	await rollBack(server, { page, client }, other)
+	await button(page, 'Review').click()
+	await scene(page, 'older-server')
 }

@@ -2,10 +2,13 @@ import type { Page } from '@playwright/test'
 
 import { test } from '../browser/support/fixtures'
 import * as account from './account.scenes'
+import * as documents from './documents.scenes'
+import * as scan from './scan.scenes'
+import * as threads from './threads.scenes'
 
 const NARROW = { width: 390, height: 800 }
 const WIDE = { width: 1280, height: 800 }
-const TOURS = { ...account }
+const TOURS = { ...account, ...documents, ...scan, ...threads }
 
 export const LOOKS = [
 	{ viewport: NARROW, colorScheme: 'light' },

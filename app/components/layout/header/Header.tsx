@@ -62,6 +62,7 @@ export function Header({
 				<View className='flex-row items-center gap-1'>
 					<Text
 						role='heading'
+						aria-level={1}
 						variant='heading'
 						numberOfLines={1}
 						className='shrink'

@@ -12,6 +12,7 @@ export function ListHeader({
 		<View className='min-h-16 flex-row items-center pl-4 pr-2 pt-1'>
 			<Text
 				role='heading'
+				aria-level={1}
 				variant='title'
 				numberOfLines={1}
 				maxFontSizeMultiplier={1.3}

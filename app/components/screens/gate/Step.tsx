@@ -44,7 +44,7 @@ export function Step({
 				</Text>
 			</View>
 			<View className='mb-1.5 gap-2'>
-				<Text role='heading' variant='title'>
+				<Text role='heading' aria-level={1} variant='title'>
 					{title}
 				</Text>
 				<Text tone='soft'>{message}</Text>

@@ -16,7 +16,12 @@ export function Welcome({
 		<GateScreen>
 			<View className='mb-3 items-center gap-2.5'>
 				<Logo size={68} />
-				<Text role='heading' variant='title' className='text-center'>
+				<Text
+					role='heading'
+					aria-level={1}
+					variant='title'
+					className='text-center'
+				>
 					{title}
 				</Text>
 				<Text tone='soft' className='max-w-full text-center'>

@@ -5,6 +5,7 @@ import { cn } from '@/utils/cn'
 import { Icon } from '../icon/Icon'
 import type { Tone } from '../text/Text'
 import { Touchable, type TouchableProps } from '../touchable/Touchable'
+import { tooltip } from '../touchable/browser-events'
 import { BUTTON_LOOKS, type ButtonVariant } from './button.config'
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -33,6 +34,7 @@ export function IconButton({
 				props.disabled && 'opacity-40',
 				className
 			)}
+			{...tooltip(label)}
 			{...props}
 		>
 			<Icon icon={icon} tone={tone} size={size} />

@@ -1,11 +1,13 @@
 import { type PropsWithChildren, use } from 'react'
-import { Modal, Platform, Pressable, View } from 'react-native'
+import { Modal, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AboveKeyboard } from '@/components/layout/keyboard/Keyboard'
 import { VisibilityContext } from '@/providers/OverlayProvider'
 
 import { cn } from '@/utils/cn'
+
+import { Backdrop } from './Backdrop'
 
 interface OverlayProps {
 	label: string
@@ -17,26 +19,6 @@ interface OverlayProps {
 /** Classes for the panel that an overlay holds. */
 export const PANEL =
 	'rising z-10 overflow-hidden border border-line bg-surface web:shadow-2xl'
-
-// A browser has Esc, so there the backdrop is no stop for the keyboard.
-function Backdrop({
-	className,
-	onPress
-}: {
-	className: string
-	onPress: () => void
-}) {
-	return Platform.OS === 'web' ? (
-		<View className={className} {...{ onClick: onPress }} />
-	) : (
-		<Pressable
-			role='button'
-			aria-label='Dismiss'
-			className={className}
-			onPress={onPress}
-		/>
-	)
-}
 
 /** Covers the app and holds the focus. Esc, Back or a press outside closes it. */
 export function Overlay({
@@ -73,7 +55,7 @@ export function Overlay({
 							'absolute inset-0',
 							dimmed && 'bg-scrim/60'
 						)}
-						onPress={() => onClose()}
+						onDismiss={() => onClose()}
 					/>
 				</View>
 			</AboveKeyboard>

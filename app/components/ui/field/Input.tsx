@@ -21,7 +21,7 @@ export function Input({ className, ...props }: InputProps) {
 			placeholderTextColor={soft}
 			cursorColor={link}
 			className={cn(
-				'framed min-w-0 flex-1 self-stretch rounded-xl font-normal text-[15px] text-ink',
+				'framed min-w-0 flex-1 self-stretch rounded-xl font-normal text-[15px] text-ink web:placeholder:text-soft',
 				className
 			)}
 			{...props}

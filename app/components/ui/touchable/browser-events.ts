@@ -26,6 +26,15 @@ export const onRightClick = (open: (event: GestureResponderEvent) => void) => ({
 	}
 })
 
+/** Props for a view that shows these words while the pointer rests on it. */
+export const tooltip = (words: string) =>
+	Platform.select<object>({
+		web: {
+			ref: (element: HTMLElement | null) =>
+				element?.setAttribute('title', words)
+		}
+	})
+
 /** Props for a group whose children of one role the arrow keys move between. */
 export function arrowKeysAmong(role: string) {
 	const step =
