@@ -28,7 +28,7 @@ interface BubbleProps {
 	onMenu?: (event?: GestureResponderEvent) => void
 }
 
-const NAME_TONES = ['ok', 'link', 'seal'] as const
+const NAME_TONES = ['ok', 'link'] as const
 
 function SenderName({ id }: { id: string }) {
 	const name = useAppSelector(state => selectName(state, id))
@@ -69,7 +69,7 @@ export function Bubble({
 				onBrand ? 'bg-brand' : 'bg-surface',
 				own ? 'rounded-br' : 'rounded-bl',
 				!first && (own ? 'rounded-tr' : 'rounded-tl'),
-				isCard(body) && 'w-[310px]',
+
 				!hasMouse && 'web:select-none'
 			)}
 		>
