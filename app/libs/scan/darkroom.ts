@@ -1,6 +1,6 @@
 import type { Bytes } from '../bytes'
 import { DETECTION_SIZE, detectPage } from './detect/detect-page'
-import { TONES } from './filters'
+import { TONES, type Tone } from './filters'
 import type { Size } from './geometry'
 import { type PageEdit, firstEdit, flatSize, reorder } from './page-edit'
 import { PAPER_SAMPLE_SIZE, findPaper } from './paper/find-paper'
@@ -60,22 +60,21 @@ export function createDarkroom(
 	decode: (file: Bytes, longSide?: number) => Promise<Raster>,
 	pause?: () => Promise<void>
 ) {
+	async function clean(page: Raster, tone: Tone) {
+		const sample = await page.pixels(shrinkSize(page, PAPER_SAMPLE_SIZE))
+		const paper = await findPaper(sample, tone.grey, pause)
+		await page.clean({ ...tone, paper })
+	}
+
 	function print(photo: Raster, edit: PageEdit, quality: Quality) {
 		const full = flatSize(photo, edit)
 		const size = printSize(full, quality)
 		const corners = reorder(edit.corners, edit.turns)
 		// Sampling skips pixels once it shrinks by half or more, so the photo is halved first.
 		const scale = 2 ** Math.ceil(Math.log2(size.width / full.width))
-		return borrow(photo.flatten(corners, size, scale), async flat => {
-			if (edit.filter === 'photo') return encode(flat, quality)
-			const tone = TONES[edit.filter]
-			const sample = await flat.pixels(
-				shrinkSize(flat, PAPER_SAMPLE_SIZE)
-			)
-			const paper = await findPaper(sample, tone.grey, pause)
-			return borrow(flat.clean({ ...tone, paper }), page =>
-				encode(page, quality)
-			)
+		return borrow(photo.flatten(corners, size, scale), async page => {
+			if (edit.filter !== 'photo') await clean(page, TONES[edit.filter])
+			return encode(page, quality)
 		})
 	}
 

@@ -13,8 +13,8 @@ const A4_SQUARE_INCHES = 8.27 * 11.69
  * 200 small pages fit into one document, and 20 standard ones into 8 MB.
  */
 export const QUALITIES = {
-	small: { dpi: 120, jpeg: 0.5, budget: 240_000 },
-	standard: { dpi: 170, jpeg: 0.65, budget: 390_000 },
+	small: { dpi: 120, jpeg: 0.45, budget: 240_000 },
+	standard: { dpi: 170, jpeg: 0.55, budget: 390_000 },
 	high: { dpi: 300, jpeg: 0.85, budget: 2_000_000 }
 }
 

@@ -10,6 +10,7 @@ export interface Raster extends Size {
 	jpeg(size: Size, quality: number): Promise<Bytes>
 	/** Shrinks this picture by `scale`, then stretches `corners`, in fractions of it, over a new one. */
 	flatten(corners: Quad, size: Size, scale: number): Promise<Raster>
-	clean(cleaning: Cleaning): Promise<Raster>
+	/** Changes a flattened picture in place. */
+	clean(cleaning: Cleaning): Promise<void>
 	release(): void
 }

@@ -22,10 +22,12 @@ function DraftState() {
 	const [stored, setStored] = useState<typeof drafts | null>(drafts)
 
 	useEffect(() => {
+		let newest = true
 		flush().then(
-			() => setStored(drafts),
-			() => setStored(null)
+			() => newest && setStored(drafts),
+			() => newest && setStored(null)
 		)
+		return () => void (newest = false)
 	}, [drafts, flush])
 
 	const isSaved = stored === drafts && !isArriving

@@ -9,7 +9,7 @@ import { cleanPixels } from './clean-pixels'
 type Source = ImageBitmap | OffscreenCanvas
 
 /** A canvas has no perspective. Over a tile this small, an affine map is off by under a pixel. */
-const TILE = 48
+const TILE = 64
 
 function whiteSheet({ width, height }: Size) {
 	const sheet = new OffscreenCanvas(width, height).getContext('2d', {
@@ -93,9 +93,9 @@ export function canvasRaster(source: Source): Raster {
 		},
 
 		async clean(cleaning) {
-			const sheet = whiteSheet(source)
-			sheet.putImageData(cleanPixels(pixelsAt(source), cleaning), 0, 0)
-			return canvasRaster(sheet.canvas)
+			const pixels = pixelsAt(source)
+			cleanPixels(pixels, cleaning)
+			sheetAt(source).putImageData(pixels, 0, 0)
 		},
 
 		release() {

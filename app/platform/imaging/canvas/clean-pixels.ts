@@ -5,72 +5,86 @@ import { clamp } from '@/libs/scan/geometry'
 const STEPS = 1023
 const OPAQUE = 0xff000000
 
+/** It ends where all is white. */
 const curveOf = ({ black, white, gamma }: Tone) =>
 	Uint8ClampedArray.from(
-		{ length: STEPS + 1 },
+		{ length: white * STEPS },
 		(_, step) =>
 			255 * clamp((step / STEPS - black) / (white - black), 0, 1) ** gamma
 	)
 
-/** Where a pixel's centre lies among the centres of `cells` stretched over `pixels`. */
-const place = (pixel: number, pixels: number, cells: number) =>
-	clamp(((pixel + 0.5) * cells) / pixels - 0.5, 0, cells - 1)
+/** What turns each channel into a step of the curve, at each cell of the paper and one beyond each end. */
+function gainsAt({ data, width, height }: Pixels, down: number) {
+	const row = clamp(down * height - 0.5, 0, height - 1)
+	const above = 4 * width * Math.floor(row)
+	const below = 4 * width * Math.ceil(row)
+	const share = row - Math.floor(row)
+	const gains = new Float64Array(4 * (width + 2))
+	for (let at = 0; at < 4 * width; at++)
+		gains[at + 4] =
+			STEPS /
+			(data[above + at]! * (1 - share) + data[below + at]! * share)
+	return gains.copyWithin(0, 4, 8).copyWithin(-4, -8, -4)
+}
 
-/** What turns each channel into a step of the curve, along one row of the paper. */
-function fillGains(gains: Float32Array, paper: Pixels, row: number) {
-	const stride = 4 * paper.width
-	const above = Math.floor(row) * stride
-	const below = Math.ceil(row) * stride
-	const share = row % 1
-	for (let at = 0; at < stride; at++) {
-		const upper = paper.data[above + at]!
-		gains[at] = STEPS / (upper + (paper.data[below + at]! - upper) * share)
+const greenOf = (pixel: number) => (pixel >> 8) & 255
+
+const toned = (curve: Uint8ClampedArray, step: number) =>
+	step >= curve.length ? 255 : step <= 0 ? 0 : curve[step | 0]!
+
+/** `above`, `own` and `below` are rows as they were before cleaning. */
+function cleanRow(
+	output: Int32Array,
+	[above, own, below]: [Int32Array, Int32Array, Int32Array],
+	gains: Float64Array,
+	curve: Uint8ClampedArray,
+	{ paper, sharpen, grey }: Cleaning
+) {
+	const last = own.length - 1
+	const cellsPerPixel = paper.width / own.length
+	for (let x = 0; x <= last; x++) {
+		const pixel = own[x]!
+		const around =
+			greenOf(own[x > 0 ? x - 1 : x]!) +
+			greenOf(own[x < last ? x + 1 : x]!) +
+			greenOf(above[x]!) +
+			greenOf(below[x]!)
+		const edge = sharpen * (4 * greenOf(pixel) - around)
+		const cell = (x + 0.5) * cellsPerPixel + 0.5
+		const at = 4 * (cell | 0)
+		const right = cell - (cell | 0)
+		const left = 1 - right
+		const r =
+			((pixel & 255) + edge) *
+			(gains[at]! * left + gains[at + 4]! * right)
+		const g =
+			(greenOf(pixel) + edge) *
+			(gains[at + 1]! * left + gains[at + 5]! * right)
+		const b =
+			(((pixel >> 16) & 255) + edge) *
+			(gains[at + 2]! * left + gains[at + 6]! * right)
+		output[x] = grey
+			? OPAQUE | (toned(curve, 0.3 * r + 0.59 * g + 0.11 * b) * 0x010101)
+			: OPAQUE |
+				(toned(curve, b) << 16) |
+				(toned(curve, g) << 8) |
+				toned(curve, r)
 	}
 }
 
-/** The twin of the shader in skia-raster.ts. */
-export function cleanPixels(page: ImageData, cleaning: Cleaning) {
-	const { width, height } = page
-	const { paper, sharpen, grey } = cleaning
-	const cleaned = new ImageData(width, height)
-	const input = new Int32Array(page.data.buffer)
-	const output = new Int32Array(cleaned.data.buffer)
+/** Cleans a page in place: the twin of the shader in skia-raster.ts. */
+export function cleanPixels(
+	{ data, width, height }: ImageData,
+	cleaning: Cleaning
+) {
 	const curve = curveOf(cleaning)
-	const gains = new Float32Array(4 * (paper.width + 1))
-	const columns = Float32Array.from({ length: width }, (_, x) =>
-		place(x, width, paper.width)
-	)
-	const greenAt = (at: number) => (input[at]! >> 8) & 255
-	const gain = (at: number, share: number) =>
-		gains[at]! + (gains[at + 4]! - gains[at]!) * share
-	const toned = (step: number) =>
-		curve[step < 0 ? 0 : step > STEPS ? STEPS : step | 0]!
-
-	function cleanRow(y: number) {
-		const up = y ? width : 0
-		const down = y < height - 1 ? width : 0
-		for (let x = 0, at = y * width; x < width; x++, at++) {
-			const pixel = input[at]!
-			const around =
-				greenAt(x ? at - 1 : at) +
-				greenAt(x < width - 1 ? at + 1 : at) +
-				greenAt(at - up) +
-				greenAt(at + down)
-			const edge = sharpen * (4 * greenAt(at) - around)
-			const cell = columns[x]! | 0
-			const share = columns[x]! - cell
-			const r = ((pixel & 255) + edge) * gain(4 * cell, share)
-			const g = (greenAt(at) + edge) * gain(4 * cell + 1, share)
-			const b = (((pixel >> 16) & 255) + edge) * gain(4 * cell + 2, share)
-			output[at] = grey
-				? OPAQUE | (toned(0.3 * r + 0.59 * g + 0.11 * b) * 0x010101)
-				: OPAQUE | (toned(b) << 16) | (toned(g) << 8) | toned(r)
-		}
-	}
-
+	const rowAt = (y: number) =>
+		new Int32Array(data.buffer, 4 * width * Math.min(y, height - 1), width)
+	let [above, own] = [rowAt(0).slice(), rowAt(0).slice()]
 	for (let y = 0; y < height; y++) {
-		fillGains(gains, paper, place(y, height, paper.height))
-		cleanRow(y)
+		;[above, own] = [own, above]
+		own.set(rowAt(y))
+		const gains = gainsAt(cleaning.paper, (y + 0.5) / height)
+		cleanRow(rowAt(y), [above, own, rowAt(y + 1)], gains, curve, cleaning)
 	}
-	return cleaned
 }

@@ -165,7 +165,8 @@ export function createSkiaDecoder(
 					)
 				)
 			})
-			return raster(cleaned)
+			image.dispose()
+			image = cleaned
 		},
 
 		release: () => image.dispose()
