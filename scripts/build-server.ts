@@ -6,23 +6,43 @@ import { engines, name, version } from '../package.json'
 import server from '../server/package.json'
 import { ROOT } from './expo-cli'
 
+interface Lockfile {
+	packages: Record<string, { version: string; link?: boolean }>
+}
+
 const libraries = Object.keys(server.dependencies).filter(
 	library => !library.startsWith('@waxfold/')
 )
 
-/** The versions that the tests ran with. */
-async function lockedVersions() {
-	const { packages }: { packages: Record<string, { version: string }> } =
-		JSON.parse(await readFile(join(ROOT, 'package-lock.json'), 'utf8'))
-	return Object.fromEntries(
-		libraries.map(library => [
-			library,
-			(
-				packages[`server/node_modules/${library}`] ??
-				packages[`node_modules/${library}`]
-			)?.version
-		])
+export const writeJson = (path: string, value: unknown) =>
+	writeFile(path, JSON.stringify(value, null, '\t'))
+
+/** With these, `npm install` takes the versions that were tested, and drops the app's packages from the lock. */
+async function writePackageFiles(outdir: string) {
+	const lock: Lockfile = JSON.parse(
+		await readFile(join(ROOT, 'package-lock.json'), 'utf8')
 	)
+	const packages = Object.entries(lock.packages).filter(
+		([path, { link }]) => path.startsWith('node_modules/') && !link
+	)
+	await writeJson(join(outdir, 'package-lock.json'), {
+		...lock,
+		packages: Object.fromEntries(packages)
+	})
+	await writeJson(join(outdir, 'package.json'), {
+		name,
+		version,
+		private: true,
+		type: 'module',
+		engines,
+		scripts: { start: 'node main.js', admin: 'node admin.js' },
+		dependencies: Object.fromEntries(
+			libraries.map(library => [
+				library,
+				lock.packages[`node_modules/${library}`]?.version
+			])
+		)
+	})
 }
 
 export async function buildServer(outdir: string) {
@@ -42,17 +62,5 @@ export async function buildServer(outdir: string) {
 	await cp(join(ROOT, 'server/migrations'), join(outdir, 'migrations'), {
 		recursive: true
 	})
-	const manifest = {
-		name,
-		version,
-		private: true,
-		type: 'module',
-		engines,
-		scripts: { start: 'node main.js', admin: 'node admin.js' },
-		dependencies: await lockedVersions()
-	}
-	await writeFile(
-		join(outdir, 'package.json'),
-		JSON.stringify(manifest, null, '\t')
-	)
+	await writePackageFiles(outdir)
 }

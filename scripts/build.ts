@@ -5,7 +5,7 @@ import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
 import { buildOpenApi } from './build-openapi'
-import { buildServer } from './build-server'
+import { buildServer, writeJson } from './build-server'
 import { buildServiceWorker } from './build-service-worker'
 import { ROOT, spawnExpo } from './expo-cli'
 
@@ -38,10 +38,7 @@ async function main() {
 	await buildServer(DIST)
 	await exportWeb()
 	await buildServiceWorker(WEB)
-	await writeFile(
-		join(WEB, 'openapi.json'),
-		JSON.stringify(await buildOpenApi(), null, '\t')
-	)
+	await writeJson(join(WEB, 'openapi.json'), await buildOpenApi())
 	const files = await readdir(WEB, { recursive: true })
 	await Promise.all(
 		files

@@ -91,6 +91,8 @@ test(
 			await mend()
 		}
 
+		expect(cluster.logs.join()).toContain('A request failed')
+
 		for (const client of clients) {
 			await client.drained()
 			expect(client.state.outbox.items).toEqual([])
