@@ -10,7 +10,7 @@ export const randomBase64 = bytes => randomBytes(bytes).toString('base64')
 export const randomEmail = (domain = 'example.org') =>
 	`${randomBytes(5).toString('hex')}@${domain}`
 
-const pathOf = (route, { params = {}, query = undefined } = {}) =>
+export const pathOf = (route, { params = {}, query = undefined } = {}) =>
 	route.path.replace(/:(\w+)/g, (_, name) =>
 		encodeURIComponent(String(params[name]).toWellFormed())
 	) + (query ? `?${new URLSearchParams(query)}` : '')
