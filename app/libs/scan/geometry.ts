@@ -92,6 +92,20 @@ interface Side extends Point {
 	depth: number
 }
 
+/** The quad is in pixels of the whole photo, whose centre is taken as the lens's axis. */
+function sidesInSpace(quad: Quad, photo: Size) {
+	const diagonal = Math.hypot(photo.width, photo.height)
+	const m = homography(
+		mapQuad(quad, ({ x, y }) => ({
+			x: (x - photo.width / 2) / diagonal,
+			y: (y - photo.height / 2) / diagonal
+		}))
+	)
+	const across = { x: m[0], y: m[3], depth: m[6] }
+	const down = { x: m[1], y: m[4], depth: m[7] }
+	return { across, down }
+}
+
 const dot = (a: Side, b: Side, focal: number) =>
 	a.x * b.x + a.y * b.y + a.depth * b.depth * focal ** 2
 
@@ -111,20 +125,19 @@ function focalLength(across: Side, down: Side) {
 	return clamp(usual * Math.sqrt(Math.max(0, 1 + change)), shortest, longest)
 }
 
-/**
- * The size in pixels of the flat page that a convex quad shows, at its true proportions.
- * The quad is in pixels of the whole photo, whose centre is taken as the lens's axis.
- */
-export function pageSize(quad: Quad, photo: Size): Size {
-	const diagonal = Math.hypot(photo.width, photo.height)
-	const m = homography(
-		mapQuad(quad, ({ x, y }) => ({
-			x: (x - photo.width / 2) / diagonal,
-			y: (y - photo.height / 2) / diagonal
-		}))
+/** How far from a rectangle the thing in a quad is: the cosine of its corners, through the usual lens. */
+export function skewOf(quad: Quad, photo: Size) {
+	const { across, down } = sidesInSpace(quad, photo)
+	const { usual } = FOCAL_LENGTH
+	return (
+		Math.abs(dot(across, down, usual)) /
+		(length(across, usual) * length(down, usual))
 	)
-	const across = { x: m[0], y: m[3], depth: m[6] }
-	const down = { x: m[1], y: m[4], depth: m[7] }
+}
+
+/** The size of the flat page that a convex quad shows, at its true proportions. All are in pixels. */
+export function pageSize(quad: Quad, photo: Size): Size {
+	const { across, down } = sidesInSpace(quad, photo)
 	const focal = focalLength(across, down)
 	const ratio = length(across, focal) / length(down, focal)
 
