@@ -1,28 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef } from 'react'
 
 import { useDialogs } from './useDialogs'
 
-/** Asks before a form with unsent input is left. Call the result once the input is safe. */
-export function useLeaveGuard(hasInput: boolean, title: string) {
+/** Asks before a screen with unsent input is left. */
+export function useLeaveGuard(hasUnsentInput: boolean, title: string) {
 	const navigation = useNavigation()
 	const { confirm } = useDialogs()
-	const released = useRef(false)
 
-	usePreventRemove(hasInput, async ({ data }) => {
-		if (
-			released.current ||
-			(await confirm({
-				title,
-				action: 'Discard',
-				cancel: 'Keep editing',
-				danger: true
-			}))
-		)
-			navigation.dispatch(data.action)
+	usePreventRemove(hasUnsentInput, async ({ data }) => {
+		const agreed = await confirm({
+			title,
+			action: 'Discard',
+			cancel: 'Keep editing',
+			danger: true
+		})
+		if (agreed) navigation.dispatch(data.action)
 	})
-
-	return () => {
-		released.current = true
-	}
 }

@@ -4,10 +4,8 @@ import type { Bytes } from './bytes'
 import { createNamer } from './file-name'
 import { createPacer } from './pacer'
 
-const SLICE_BYTES = 1_048_576
-
 /** Resolves to null for a file that is left out. */
-type Load = () => Promise<{ name: string; bytes: Bytes } | null>
+type Load = () => Promise<{ name: string; chunks: Bytes[] } | null>
 
 /** Stores the files uncompressed. It lets go of each before it loads the next. */
 export async function* zipChunks(loads: Load[]) {

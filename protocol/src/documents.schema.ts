@@ -114,6 +114,7 @@ export const storedDocumentSchema = z.object({
 	key: documentKeySchema.nullable(),
 	/** The owner sees every holder. A holder sees only themselves. */
 	rows: z.array(holderRowSchema),
+	/** For a holder: when they were given it. */
 	updated_at: timeSchema
 })
 

@@ -111,6 +111,7 @@ CREATE TABLE "document_keys" (
 	"opened_version" integer DEFAULT 0 NOT NULL,
 	"opened_at" timestamp (3) with time zone,
 	"downloaded_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "document_keys_document_id_user_id_pk" PRIMARY KEY("document_id","user_id")
 );
 --> statement-breakpoint

@@ -187,7 +187,7 @@ test('“Shared with me” marks what is new, and follows the owner’s terms', 
 	for (const item of ['Change end date', 'Choose a date'])
 		await menuItem(ann.page, item).click()
 	await submit(dialog(ann.page), { Date: '2099-02-06' }, 'Done')
-	await expect(text(page, 'Download · until 6 Feb 2099')).toBeVisible()
+	await expect(text(page, 'Can download · until 6 Feb 2099')).toBeVisible()
 
 	await button(page, 'Save a copy').click()
 	await expect(text(page, 'Saved “Lease” to your vault')).toBeVisible()

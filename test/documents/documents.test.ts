@@ -210,7 +210,7 @@ describe('import and export', () => {
 		const held = []
 		a.session.files.takeOut = async (...call) => {
 			const file = await takeOut(...call)
-			opened.push(new WeakRef(file.bytes.buffer))
+			opened.push(new WeakRef(file.chunks[0].buffer))
 			runInNewContext('gc()')
 			held.push(opened.filter(ref => ref.deref()).length)
 			return file

@@ -167,7 +167,11 @@ describe('a share', () => {
 		]
 		await addVersion(a, ids[0], 'final')
 		await shareWith(a, b, ids, VIEW, { currentOnly: true })
-		const [copy, plan] = selectSharedWithMe(b.state)
+		const [copy, plan] = ['Offer', 'Plan'].map(title =>
+			selectSharedWithMe(b.state).find(
+				document => document.title === title
+			)
+		)
 		expect([
 			copy.versions.length,
 			await textOf(b, copy.id),

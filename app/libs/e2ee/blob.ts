@@ -13,6 +13,7 @@ import {
 	type ByteSource,
 	type Bytes,
 	fromBase64,
+	joinBytes,
 	toBase64,
 	toHex
 } from '../bytes'
@@ -136,17 +137,20 @@ export async function sealBlob(
 	return { ...ref, hash: await blob.hash() }
 }
 
-/** Hands out nothing until every tag and the hash have been checked. */
-export async function openBlob(
+/**
+ * Resolves to the plain chunks, and only once every tag and the hash have been
+ * checked. Joining them would take as long again, and twice the memory.
+ */
+export async function openChunks(
 	crypto: CryptoService,
 	name: BlobName,
 	ref: BlobRef,
 	sealed: ByteSource
-): Promise<Bytes> {
+): Promise<Bytes[]> {
 	if (sealed.size !== sealedSize(ref.size))
 		throw new IntegrityError('The blob has the wrong size')
 	const blob = await chunking(crypto, name, ref)
-	const chunks = blob.map(
+	const opened = blob.map(
 		sealed,
 		SEALED_CHUNK_BYTES,
 		async (chunk, index) => {
@@ -159,12 +163,29 @@ export async function openBlob(
 				)
 			)
 			await blob.hashChunk(index, plain)
-			return { plain, offset: index * CHUNK_BYTES }
+			return plain
 		}
 	)
-	const whole = new Uint8Array(ref.size)
-	for await (const { plain, offset } of chunks) whole.set(plain, offset)
+	const chunks: Bytes[] = []
+	for await (const plain of opened) chunks.push(plain)
 	if ((await blob.hash()) !== ref.hash)
 		throw new IntegrityError('The blob has the wrong hash')
-	return whole
+	return chunks
 }
+
+export const openBlob = (...blob: Parameters<typeof openChunks>) =>
+	openChunks(...blob).then(joinBytes)
+
+export const sourceOfChunks = (chunks: Bytes[]): ByteSource => ({
+	size: chunks.reduce((sum, chunk) => sum + chunk.length, 0),
+	read: async (offset, length) =>
+		joinBytes(
+			chunks.map((chunk, index) => {
+				const start = offset - index * CHUNK_BYTES
+				return chunk.subarray(
+					Math.max(0, start),
+					Math.max(0, start + length)
+				)
+			})
+		)
+})

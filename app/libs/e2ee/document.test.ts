@@ -7,8 +7,8 @@ import { ciphers as crypto, inventPerson } from '../../../test/support/forgery'
 import { collect } from '../../../test/support/memory-storage'
 import vector from '../../../test/vectors/document.json'
 import envelope from '../../../test/vectors/envelope.json'
-import { fromBase64, fromUtf8, sourceOf, toHex } from '../bytes'
-import { openBlob, sealBlob } from './blob'
+import { fromBase64, joinBytes, sourceOf, toHex, toUtf8 } from '../bytes'
+import { openChunks, sealBlob, sourceOfChunks } from './blob'
 import {
 	isDeletion,
 	openGrant,
@@ -35,7 +35,7 @@ const seeded = { seed: 20270107, numRuns: 40 }
 const sizes = fc
 	.tuple(fc.integer({ min: 0, max: 9 }), fc.integer({ min: -2, max: 2 }))
 	.map(([chunks, extra]) => Math.max(0, chunks * CHUNK_BYTES + extra))
-const pattern = size => new Uint8Array(size).map((_, index) => index % 251)
+const pattern = size => Buffer.alloc(size, Uint8Array.from(Array(251).keys()))
 
 async function sealWhole(plain, ciphers = crypto) {
 	let sealed
@@ -64,15 +64,13 @@ describe('fixed vectors, made with node:crypto alone', () => {
 	it('opens a thumbnail', async () => {
 		const sealed = sourceOf(fromBase64(vector.sealed_thumbnail))
 		expect(
-			fromUtf8(
-				await openBlob(
-					crypto,
-					{ ...name, part: 'thumbnail' },
-					version.thumbnail,
-					sealed
-				)
+			await openChunks(
+				crypto,
+				{ ...name, part: 'thumbnail' },
+				version.thumbnail,
+				sealed
 			)
-		).toBe('Thumbnail')
+		).toEqual([toUtf8('Thumbnail')])
 	})
 
 	it('opens a manifest, a holder list and a grant', async () => {
@@ -96,17 +94,33 @@ describe('fixed vectors, made with node:crypto alone', () => {
 describe('a blob', () => {
 	it('opens to what was sealed, at every size around a chunk’s end', () =>
 		fc.assert(
-			fc.asyncProperty(sizes, async size => {
-				const plain = pattern(size)
-				const { ref, sealed } = await sealWhole(plain)
-				expect(sealed.length).toBe(sealedSize(size))
-				expect(
-					Buffer.compare(
-						await openBlob(crypto, name, ref, sourceOf(sealed)),
-						plain
+			fc.asyncProperty(
+				sizes,
+				sizes,
+				sizes,
+				async (size, offset, length) => {
+					const plain = pattern(size)
+					const { ref, sealed } = await sealWhole(plain)
+					expect(sealed.length).toBe(sealedSize(size))
+					const chunks = await openChunks(
+						crypto,
+						name,
+						ref,
+						sourceOf(sealed)
 					)
-				).toBe(0)
-			}),
+					expect(Buffer.compare(joinBytes(chunks), plain)).toBe(0)
+					const part = await sourceOfChunks(chunks).read(
+						offset,
+						length
+					)
+					expect(
+						Buffer.compare(
+							part,
+							plain.subarray(offset, offset + length)
+						)
+					).toBe(0)
+				}
+			),
 			seeded
 		))
 
@@ -116,7 +130,7 @@ describe('a blob', () => {
 				const { ref, sealed } = await sealWhole(pattern(size))
 				sealed[(bit >> 3) % sealed.length] ^= 1 << (bit & 7)
 				await expect(
-					openBlob(crypto, name, ref, sourceOf(sealed))
+					openChunks(crypto, name, ref, sourceOf(sealed))
 				).rejects.toThrow(IntegrityError)
 			}),
 			seeded
@@ -130,7 +144,7 @@ describe('a blob', () => {
 	])('does not open %s', async (_how, otherName, otherRef) => {
 		const { ref, sealed } = await sealWhole(pattern(9))
 		await expect(
-			openBlob(
+			openChunks(
 				crypto,
 				{ ...name, ...otherName },
 				{ ...ref, ...otherRef },

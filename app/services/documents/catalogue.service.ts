@@ -138,7 +138,11 @@ export function createCatalogue(core: Core, pins: Pins, cache: FileCache) {
 		const entities: Entries = {}
 		const { head } = await walk(0, async load => {
 			const page = await load()
-			for (const { id } of page.gone) entities[id] = goneEntry(id)
+			for (const { id, proof } of page.gone)
+				entities[id] = {
+					...goneEntry(id),
+					own: await isDeletion(crypto, identity, id, proof)
+				}
 			for (const entry of await readAll(page.documents, {}))
 				entities[entry.id] = entry
 			return page

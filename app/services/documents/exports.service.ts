@@ -1,6 +1,7 @@
 import { titleSchema } from '@waxfold/protocol'
 
-import { sourceOf } from '@/libs/bytes'
+import { joinBytes, sourceOf } from '@/libs/bytes'
+import { sourceOfChunks } from '@/libs/e2ee/blob'
 import { exportName } from '@/libs/file-name'
 import { selectDocument } from '@/store/documents/documents.selectors'
 import { plural } from '@/utils/format'
@@ -40,12 +41,15 @@ export function createExports(
 			return async () => {
 				step.onProgress?.(0)
 				try {
-					const { version, bytes } = await files.takeOut(
+					const { version, chunks } = await files.takeOut(
 						id,
 						undefined,
 						step
 					)
-					return { name: exportName(label, version.file_name), bytes }
+					return {
+						name: exportName(label, version.file_name),
+						chunks
+					}
 				} catch (error) {
 					if (isPassing(error) || progress.signal?.aborted)
 						throw error
@@ -61,7 +65,7 @@ export function createExports(
 	}
 
 	async function copy(id: string, progress: Progress) {
-		const { document, version, bytes } = await files.takeOut(
+		const { document, version, chunks } = await files.takeOut(
 			id,
 			undefined,
 			stepOf(progress, 0, 2)
@@ -72,7 +76,7 @@ export function createExports(
 				...ids,
 				title: document.title,
 				fileName: version.file_name,
-				file: { ...sourceOf(bytes), type: version.type }
+				file: { ...sourceOfChunks(chunks), type: version.type }
 			},
 			stepOf(progress, 1, 2)
 		)
@@ -82,7 +86,7 @@ export function createExports(
 	return {
 		file: (id: string, versionId?: string) =>
 			tasks.run('Preparing the file', async progress => {
-				const { document, version, bytes } = await files.takeOut(
+				const { document, version, chunks } = await files.takeOut(
 					id,
 					versionId,
 					progress
@@ -90,7 +94,7 @@ export function createExports(
 				await exporter.save({
 					name: exportName(document.title, version.file_name),
 					type: version.type,
-					chunks: [bytes]
+					chunks
 				})
 			}),
 
@@ -142,12 +146,15 @@ export function createExports(
 						stepOf(progress, index, ids.length + 1)
 					async function* parts() {
 						for (const [index, id] of ids.entries()) {
-							const { document, bytes } = await files.takeOut(
+							const { document, chunks } = await files.takeOut(
 								id,
 								undefined,
 								step(index)
 							)
-							yield { title: document.title, bytes }
+							yield {
+								title: document.title,
+								bytes: joinBytes(chunks)
+							}
 						}
 					}
 					const { combinePdfs } = await import('@/libs/pdf/pdf')

@@ -36,10 +36,12 @@ export function createFileCache({ platform: { blobs }, store, sync }: Core) {
 	/** Removes the files of documents that have gone, then the longest unused until the rest fit. */
 	const trim = coalesce(async () => {
 		grown = 0
-		const lastUse = store.getState().fileUse.entities
+		const { entities } = store.getState().fileUse
+		const lastUse = (name: string) =>
+			entities[name] ?? Number.MAX_SAFE_INTEGER
 		const files = (await blobs.list())
 			.filter(({ name }) => name.startsWith(PREFIX))
-			.sort((a, b) => (lastUse[b.name] ?? 0) - (lastUse[a.name] ?? 0))
+			.sort((a, b) => lastUse(b.name) - lastUse(a.name))
 		let kept = 0
 		for (const { name, size } of files) {
 			const kind = standing(name)
@@ -76,7 +78,7 @@ export function createFileCache({ platform: { blobs }, store, sync }: Core) {
 		withFile: <T>(blob: BlobName, work: (file: string) => Promise<T>) =>
 			hold(fileOf(blob), () => work(fileOf(blob))),
 
-		/** Thumbnails count as never used, so they go first. */
+		/** Thumbnails are not dated, and so go last. */
 		noteUse(blob: BlobName, addedBytes: number) {
 			if (blob.part === 'blob')
 				store.dispatch(used({ name: fileOf(blob), at: Date.now() }))

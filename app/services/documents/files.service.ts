@@ -1,7 +1,13 @@
 import { routes } from '@waxfold/protocol'
 import pLimit from 'p-limit'
 
-import { type BlobName, type BlobRef, openBlob } from '@/libs/e2ee/blob'
+import { joinBytes } from '@/libs/bytes'
+import {
+	type BlobName,
+	type BlobRef,
+	openChunks,
+	sourceOfChunks
+} from '@/libs/e2ee/blob'
 import type { Version } from '@/libs/e2ee/document'
 import { IntegrityError } from '@/libs/e2ee/integrity'
 import { markJob } from '@/store/documents/document-jobs'
@@ -34,7 +40,7 @@ export function createFiles(
 	async function openFile(file: string, blob: BlobName, ref: BlobRef) {
 		const sealed = await blobs.open(file)
 		try {
-			return sealed && (await openBlob(crypto, blob, ref, sealed))
+			return sealed && (await openChunks(crypto, blob, ref, sealed))
 		} catch (error) {
 			if (error instanceof IntegrityError) await blobs.remove(file)
 			throw error
@@ -51,10 +57,10 @@ export function createFiles(
 					{ params: { id: blob.versionId } },
 					{ ...progress, file }
 				)
-			const bytes = cached ?? (await openFile(file, blob, ref))
-			if (!bytes) throw new IntegrityError('The blob is missing')
-			cache.noteUse(blob, cached ? 0 : bytes.length)
-			return bytes
+			const chunks = cached ?? (await openFile(file, blob, ref))
+			if (!chunks) throw new IntegrityError('The blob is missing')
+			cache.noteUse(blob, cached ? 0 : ref.size)
+			return chunks
 		})
 
 	function held(id: string) {
@@ -100,7 +106,7 @@ export function createFiles(
 			return {
 				document,
 				version,
-				bytes: await load(blob, version.blob, progress)
+				chunks: await load(blob, version.blob, progress)
 			}
 		} catch (cause) {
 			if (cause instanceof OfflineError)
@@ -127,21 +133,31 @@ export function createFiles(
 			})
 	}
 
+	async function view(
+		id: string,
+		versionId?: string,
+		progress: Progress = {}
+	) {
+		const { document, version, chunks } = await readVersion(
+			await confirm(id),
+			versionId,
+			progress
+		)
+		await mark(document, version, false)
+		return chunks
+	}
+
 	return {
 		confirm,
 
-		/** The verified bytes of a version, by default the current one. Its owner learns that it was opened. */
-		async read(id: string, versionId?: string, progress: Progress = {}) {
-			const { document, version, bytes } = await readVersion(
-				await confirm(id),
-				versionId,
-				progress
-			)
-			await mark(document, version, false)
-			return bytes
-		},
+		/** A verified version, by default the current one. Its owner learns that it was opened. */
+		open: (...wanted: Parameters<typeof view>) =>
+			view(...wanted).then(sourceOfChunks),
+		/** As `open`, in one piece. */
+		read: (...wanted: Parameters<typeof view>) =>
+			view(...wanted).then(joinBytes),
 
-		/** As `read`, for bytes that will leave the document. It takes the permission to download. */
+		/** As `open`, for bytes that will leave the document. It takes the permission to download. */
 		async takeOut(
 			id: string,
 			versionId: string | undefined,
@@ -168,7 +184,7 @@ export function createFiles(
 							{ part: 'thumbnail', documentId, versionId: id },
 							thumbnail,
 							{}
-						).catch(() => null)
+						).then(joinBytes, () => null)
 					: null
 			)
 	}

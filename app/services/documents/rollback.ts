@@ -1,4 +1,4 @@
-import { strongest } from '@/libs/e2ee/holders'
+import { continues, strongest } from '@/libs/e2ee/holders'
 import { uploadJob } from '@/store/documents/document-jobs'
 import { listedHolders } from '@/store/documents/document-view'
 import {
@@ -9,6 +9,12 @@ import { plural } from '@/utils/format'
 
 import type { Core } from '../session/core.service'
 import type { FileCache } from './file-cache'
+
+/** Another device has only deleted it, or written on from what this one saw. */
+const hasMovedOn = ({ list }: DocumentEntry, found: DocumentEntry) =>
+	found.list && list
+		? continues(found.list, list)
+		: found.own && found.state === 'gone'
 
 function undoneAccess(
 	{ store }: Core,
@@ -99,7 +105,7 @@ export async function recoverFromRollback(
 	for (const seen of Object.values(seenEntries)) {
 		const found = foundEntries[seen.id] ?? goneEntry(seen.id)
 		const manifest = seen.manifest ?? found.manifest
-		if (!manifest) continue
+		if (!manifest || hasMovedOn(seen, found)) continue
 		const title = `“${manifest.title}”`
 		if (seen.own) {
 			if (seen.state === 'gone')

@@ -126,6 +126,12 @@ function holdersOf(
 		}))
 }
 
+/** An old document that has just been shared is news to its holder. */
+const dateOf = ({ manifest, own, updated_at }: DocumentEntry) =>
+	manifest && (own || manifest.updated_at > updated_at)
+		? manifest.updated_at
+		: updated_at
+
 /** Undefined for a document that has gone, has expired or is being removed. */
 export function viewOf(
 	entry: DocumentEntry,
@@ -175,10 +181,7 @@ export function viewOf(
 		stored: state !== 'gone',
 		versions,
 		current: versions.at(-1),
-		updated_at:
-			uploads.at(-1)?.created_at ??
-			manifest?.updated_at ??
-			entry.updated_at,
+		updated_at: uploads.at(-1)?.created_at ?? dateOf(entry),
 		holders: own ? holdersOf(entry, changes, removals, now) : [],
 		shares,
 		access,

@@ -3,9 +3,9 @@ import Calendar from 'lucide-react-native/icons/calendar'
 import Download from 'lucide-react-native/icons/download'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Eye from 'lucide-react-native/icons/eye'
-import Share2 from 'lucide-react-native/icons/share-2'
 import UserX from 'lucide-react-native/icons/user-x'
 import type { GestureResponderEvent } from 'react-native'
+import { shallowEqual } from 'react-redux'
 
 import { Avatar } from '@/components/ui/avatar/Avatar'
 import { Button } from '@/components/ui/button/Button'
@@ -55,13 +55,13 @@ export function HolderRow({ document, holder, name }: HolderRowProps) {
 	const isSkipped = useAppSelector(
 		state => terms !== undefined && !pinFor(state.pins.list, holder)
 	)
-	const ways = useAppSelector(state =>
-		shares
-			.map(({ thread_id }) => selectThread(state, thread_id))
-			.map(thread =>
-				thread?.kind === 'group' ? `through ${thread.title}` : 'direct'
-			)
-			.join(', ')
+	const groups = useAppSelector(
+		state =>
+			holder.thread_ids.flatMap(id => {
+				const thread = selectThread(state, id)
+				return thread?.kind === 'group' ? thread.title : []
+			}),
+		shallowEqual
 	)
 
 	async function revoke() {
@@ -123,6 +123,8 @@ export function HolderRow({ document, holder, name }: HolderRowProps) {
 	return (
 		<ListRow
 			title={name}
+			subtitle={terms && wordTerms(terms)}
+			wrap
 			leading={<Avatar name={name} size={32} />}
 			actions={
 				!revoking && (
@@ -135,9 +137,12 @@ export function HolderRow({ document, holder, name }: HolderRowProps) {
 				)
 			}
 		>
-			{terms && (
-				<Text variant='caption' tone='soft'>
-					{wordTerms(terms)} · {ways}
+			{groups.length > 0 && (
+				<Text variant='caption' tone='soft' numberOfLines={2}>
+					{groups.length < holder.thread_ids.length
+						? 'Direct, and through'
+						: 'Through'}{' '}
+					{groups.join(', ')}
 				</Text>
 			)}
 			<Text

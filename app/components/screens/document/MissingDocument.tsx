@@ -14,11 +14,17 @@ import { useSession } from '@/hooks/useSession'
 import { describeError } from '@/services/api/error.api'
 import { NO_LONGER_SHARED } from '@/services/documents/document-errors'
 
+interface MissingDocumentProps {
+	id: string
+	/** An own document that was never uploaded leaves no other trace. */
+	wasOwn: boolean
+}
+
 /** A card can arrive before its document, so the server is asked before this says that it has gone. */
-export function MissingDocument({ id }: { id: string }) {
+export function MissingDocument({ id, wasOwn }: MissingDocumentProps) {
 	const { files } = useSession()
 	const entry = useAppSelector(state => state.documents.entities[id])
-	const isUnknown = !entry && idSchema.safeParse(id).success
+	const isUnknown = !entry && !wasOwn && idSchema.safeParse(id).success
 	const { error, retry } = useLoad(
 		useCallback(
 			async () => isUnknown && files.confirm(id),
@@ -29,7 +35,7 @@ export function MissingDocument({ id }: { id: string }) {
 	return (
 		<>
 			<Header title='Document' />
-			{entry?.own ? (
+			{wasOwn || entry?.own ? (
 				<EmptyState
 					icon={Trash2}
 					tone='soft'

@@ -73,7 +73,7 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 				title={title}
 				subtitle={
 					version &&
-					`Version ${version.number} · ${wordFile(version)}`
+					`Version ${version.number} · ${wordFile(version)}${isViewOnly ? ' · view only' : ''}`
 				}
 			>
 				{hasPanel && buttons}

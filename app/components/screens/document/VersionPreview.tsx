@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text/Text'
 import { useLoad } from '@/hooks/useLoad'
 import { useSession } from '@/hooks/useSession'
 
-import { sourceOf } from '@/libs/bytes'
 import type { Version } from '@/libs/e2ee/document'
 import { exportName } from '@/libs/file-name'
 import { hasPreview } from '@/libs/file-type'
@@ -35,8 +34,7 @@ export function VersionPreview({ document, version }: VersionPreviewProps) {
 		retry
 	} = useLoad(
 		useCallback(
-			async (progress: Progress) =>
-				sourceOf(await files.read(id, version.id, progress)),
+			(progress: Progress) => files.open(id, version.id, progress),
 			[files, id, version.id]
 		)
 	)

@@ -2,6 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Files from 'lucide-react-native/icons/files'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Settings from 'lucide-react-native/icons/settings'
+import X from 'lucide-react-native/icons/x'
 import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
@@ -74,9 +75,9 @@ export function Documents() {
 						variant='link'
 						onPress={() => setSelected(found.map(({ id }) => id))}
 					/>
-					<Button
+					<IconButton
 						label='Cancel'
-						variant='plain'
+						icon={X}
 						onPress={() => setSelected(null)}
 					/>
 				</ListHeader>

@@ -12,7 +12,7 @@ export const wordFile = ({ pages, blob }: Version) =>
 
 /** "View only · until 6 Feb" */
 export const wordTerms = ({ permission, expires_at }: Terms) =>
-	(permission === 'view' ? 'View only' : 'Download') +
+	(permission === 'view' ? 'View only' : 'Can download') +
 	(expires_at ? ` · until ${formatDate(expires_at)}` : '')
 
 /** "“Lease”", or "3 documents" */

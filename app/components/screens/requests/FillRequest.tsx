@@ -42,12 +42,15 @@ export function FillRequest({ route: { params } }: ScreenProps<'FillRequest'>) {
 		document_ids ? { line: Number(line), document_ids } : []
 	)
 	const documents = useDocuments(lines.flatMap(line => line.document_ids))
-	const release = useLeaveGuard(lines.length > 0, 'Discard your answers?')
+	// A file that is still being encrypted belongs in this answer.
+	const isImporting = useAppSelector(
+		state => Object.keys(state.tasks).length > 0
+	)
 	const [send, busy] = useAction(async () => {
 		await requests.answer(threadId, { request_id: id, lines }, terms)
-		release()
 		back()
 	})
+	useLeaveGuard(lines.length > 0 && !busy, 'Discard your answers?')
 
 	const header = (
 		<Header
@@ -74,7 +77,7 @@ export function FillRequest({ route: { params } }: ScreenProps<'FillRequest'>) {
 				<Button
 					label='Send'
 					busy={busy}
-					disabled={!lines.length}
+					disabled={!lines.length || isImporting}
 					onPress={send}
 				/>
 			}

@@ -31,14 +31,10 @@ export function NewRequest({ route: { params } }: ScreenProps<'NewRequest'>) {
 				lines,
 				note
 			)
-			release()
 			back()
 		}
 	)
-	const release = useLeaveGuard(
-		form.formState.isDirty,
-		'Discard this request?'
-	)
+	useLeaveGuard(form.formState.isDirty && !form.busy, 'Discard this request?')
 
 	return (
 		<FormScreen

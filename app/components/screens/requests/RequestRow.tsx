@@ -33,7 +33,7 @@ export function RequestRow({ request }: { request: RequestView }) {
 			}
 		>
 			{owed.length > 0 && (
-				<Text variant='caption' tone='seal' numberOfLines={3}>
+				<Text variant='caption' numberOfLines={3}>
 					Still owed: {owed.join(', ')}
 				</Text>
 			)}

@@ -80,7 +80,6 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>) {
 			currentOnly
 		})
 		if (!id) return
-		release()
 		back()
 		if (params?.to && chosen.length === 1) return
 		const whom =
@@ -97,7 +96,7 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>) {
 			}
 		)
 	})
-	const release = useLeaveGuard(form.formState.isDirty, 'Discard this share?')
+	useLeaveGuard(form.formState.isDirty && !form.busy, 'Discard this share?')
 
 	return (
 		<FormScreen

@@ -1,8 +1,8 @@
-import type { Body } from '@/schemas/message.schema'
+import type { Content } from '@/schemas/message.schema'
 
-export interface CardProps<Body> {
+export interface CardProps<Content> {
 	threadId: string
-	message: { sender_id: string; body: Body }
+	message: { sender_id: string; body: Content }
 	own: boolean
 	/** The server does not have it yet. */
 	pending: boolean

@@ -96,7 +96,8 @@ export const documentKeys = pgTable(
 		sweep_at: time(),
 		opened_version: integer().notNull().default(0),
 		opened_at: time(),
-		downloaded_at: time()
+		downloaded_at: time(),
+		created_at: timeOfInsert()
 	},
 	table => [
 		primaryKey({ columns: [table.document_id, table.user_id] }),

@@ -158,6 +158,7 @@ async function readChanges(
 						public_key: document.public_key,
 						signing_key: document.signing_key
 					},
+			updated_at: own ? document.updated_at : key.created_at,
 			holder_list: own ? document.holder_list : null,
 			key:
 				wrapped_for && wrapped_key
