@@ -4,7 +4,13 @@ import { TONES, type Tone } from './filters'
 import type { Size } from './geometry'
 import { type PageEdit, firstEdit, flatSize, reorder } from './page-edit'
 import { PAPER_SAMPLE_SIZE, findPaper } from './paper/find-paper'
-import { QUALITIES, type Quality, THUMBNAIL_SIZE, printSize } from './quality'
+import {
+	QUALITIES,
+	type Quality,
+	THUMBNAIL_SIZE,
+	jpegQuality,
+	printSize
+} from './quality'
 import type { Raster } from './raster.interface'
 import { shrinkSize } from './size'
 
@@ -39,11 +45,11 @@ async function compress(page: Raster, quality: number, budget: number) {
 }
 
 async function encode(page: Raster, quality: Quality): Promise<PrintedPage> {
-	const { jpeg, budget } = QUALITIES[quality]
+	const { budget } = QUALITIES[quality]
 	return {
 		width: page.width,
 		height: page.height,
-		jpeg: await compress(page, jpeg, budget),
+		jpeg: await compress(page, jpegQuality(page, quality), budget),
 		thumbnail: await page.jpeg(
 			shrinkSize(page, THUMBNAIL_SIZE),
 			PREVIEW_QUALITY

@@ -7,6 +7,7 @@ export const THUMBNAIL_SIZE = 240
 export const COPY_QUALITY = 0.95
 
 const A4_SQUARE_INCHES = 8.27 * 11.69
+const GENTLEST_JPEG = 0.9
 
 /**
  * `dpi` is for a page of A4's area. A page above `budget` bytes is compressed harder, so that
@@ -20,15 +21,23 @@ export const QUALITIES = {
 
 export type Quality = keyof typeof QUALITIES
 
+/** A page's pixels as a share of those that the quality allows. */
+const fullness = (page: Size, quality: Quality) =>
+	pixelCount(page) / (A4_SQUARE_INCHES * QUALITIES[quality].dpi ** 2)
+
 /** Never enlarges. */
-export function printSize(flat: Size, quality: Quality) {
-	const pixels = A4_SQUARE_INCHES * QUALITIES[quality].dpi ** 2
-	return scaleSize(flat, Math.min(1, Math.sqrt(pixels / pixelCount(flat))))
+export const printSize = (flat: Size, quality: Quality) =>
+	scaleSize(flat, Math.min(1, fullness(flat, quality) ** -0.5))
+
+/** A page of few pixels, such as a webcam's, has no detail to spare and is compressed less. */
+export function jpegQuality(page: Size, quality: Quality) {
+	const share = Math.min(1, fullness(page, quality))
+	return share * QUALITIES[quality].jpeg + (1 - share) * GENTLEST_JPEG
 }
 
 const weight = (flat: Size, quality: Quality) =>
 	pixelCount(printSize(flat, quality)) ** 0.75 /
-	(1 - QUALITIES[quality].jpeg) ** 0.45
+	(1 - jpegQuality(flat, quality)) ** 0.45
 
 /** What a page would weigh at `quality`, from what it weighs at another. */
 export const estimateBytes = (

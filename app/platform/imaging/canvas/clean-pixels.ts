@@ -4,6 +4,7 @@ import { clamp } from '@/libs/scan/geometry'
 
 const STEPS = 1023
 const OPAQUE = 0xff000000
+const WHITE = OPAQUE | 0xffffff
 
 /** It ends where all is white. */
 const curveOf = ({ black, white, gamma }: Tone) =>
@@ -29,6 +30,9 @@ function gainsAt({ data, width, height }: Pixels, down: number) {
 
 const greenOf = (pixel: number) => (pixel >> 8) & 255
 
+const between = (gains: Float64Array, at: number, share: number) =>
+	gains[at]! + (gains[at + 4]! - gains[at]!) * share
+
 const toned = (curve: Uint8ClampedArray, step: number) =>
 	step >= curve.length ? 255 : step <= 0 ? 0 : curve[step | 0]!
 
@@ -42,33 +46,43 @@ function cleanRow(
 ) {
 	const last = own.length - 1
 	const cellsPerPixel = paper.width / own.length
-	for (let x = 0; x <= last; x++) {
-		const pixel = own[x]!
-		const around =
-			greenOf(own[x > 0 ? x - 1 : x]!) +
-			greenOf(own[x < last ? x + 1 : x]!) +
-			greenOf(above[x]!) +
-			greenOf(below[x]!)
-		const edge = sharpen * (4 * greenOf(pixel) - around)
-		const cell = (x + 0.5) * cellsPerPixel + 0.5
-		const at = 4 * (cell | 0)
-		const right = cell - (cell | 0)
-		const left = 1 - right
-		const r =
-			((pixel & 255) + edge) *
-			(gains[at]! * left + gains[at + 4]! * right)
-		const g =
-			(greenOf(pixel) + edge) *
-			(gains[at + 1]! * left + gains[at + 5]! * right)
-		const b =
-			(((pixel >> 16) & 255) + edge) *
-			(gains[at + 2]! * left + gains[at + 6]! * right)
-		output[x] = grey
-			? OPAQUE | (toned(curve, 0.3 * r + 0.59 * g + 0.11 * b) * 0x010101)
-			: OPAQUE |
-				(toned(curve, b) << 16) |
-				(toned(curve, g) << 8) |
-				toned(curve, r)
+	for (let cell = 0, x = 0; x <= last; cell++) {
+		const at = 4 * cell
+		const end = Math.min(last, (cell + 0.5) / cellsPerPixel - 0.5) | 0
+		const bareRed =
+			(curve.length / Math.min(gains[at]!, gains[at + 4]!)) | 0
+		const bareGreen =
+			(curve.length / Math.min(gains[at + 1]!, gains[at + 5]!)) | 0
+		const bareBlue =
+			(curve.length / Math.min(gains[at + 2]!, gains[at + 6]!)) | 0
+		for (; x <= end; x++) {
+			const pixel = own[x]!
+			const around =
+				greenOf(own[x > 0 ? x - 1 : x]!) +
+				greenOf(own[x < last ? x + 1 : x]!) +
+				greenOf(above[x]!) +
+				greenOf(below[x]!)
+			const edge = (sharpen * (4 * greenOf(pixel) - around)) | 0
+			const red = (pixel & 255) + edge
+			const green = greenOf(pixel) + edge
+			const blue = ((pixel >> 16) & 255) + edge
+			// Most of a page is bare paper, which needs no more arithmetic.
+			if (red > bareRed && green > bareGreen && blue > bareBlue) {
+				output[x] = WHITE
+				continue
+			}
+			const share = (x + 0.5) * cellsPerPixel + 0.5 - cell
+			const r = red * between(gains, at, share)
+			const g = green * between(gains, at + 1, share)
+			const b = blue * between(gains, at + 2, share)
+			output[x] = grey
+				? OPAQUE |
+					(toned(curve, 0.3 * r + 0.59 * g + 0.11 * b) * 0x010101)
+				: OPAQUE |
+					(toned(curve, b) << 16) |
+					(toned(curve, g) << 8) |
+					toned(curve, r)
+		}
 	}
 }
 

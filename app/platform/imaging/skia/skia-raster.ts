@@ -1,4 +1,3 @@
-import type * as SkiaLibrary from '@shopify/react-native-skia'
 import type { SkImage, SkShader } from '@shopify/react-native-skia'
 
 import type { Bytes } from '@/libs/bytes'
@@ -56,7 +55,7 @@ const sizeOf = (image: SkImage) => ({
 
 /** Draws on the processor, because iOS stops an app's GPU work when it leaves the screen. */
 export function createSkiaDecoder(
-	library: typeof SkiaLibrary,
+	library: typeof import('@shopify/react-native-skia'),
 	pause: () => Promise<void>
 ) {
 	const { Skia, FilterMode, MipmapMode, TileMode } = library
