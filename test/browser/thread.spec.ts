@@ -210,6 +210,12 @@ test('a long thread opens at the first unread message, and a search jumps to its
 	await button(page, 'Jump to latest').click()
 	await expect(bubble(page, 'The last word')).toBeInViewport()
 	await expect(tab(page, 'Messages')).toBeVisible()
+	const tops = await bubble(page, /New \d/).evaluateAll(all =>
+		all.map(one => one.getBoundingClientRect().y)
+	)
+	expect(tops, 'the page reads in the order that it shows').toEqual(
+		tops.toSorted((a, b) => a - b)
+	)
 
 	await field(page, 'Search messages').fill('strasse KOLN')
 	await button(page, /Die Straße nach Köln/).click()

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { noticesOf } from '@/libs/messages/notices'
 import { selectInbox } from '@/store/threads/inbox.selectors'
 
-import { befriend, signIn } from '../support/client'
+import { signIn } from '../support/client'
 import { forgeEpoch, inventPerson, plantKeys } from '../support/forgery'
 import { setStage } from '../support/stage'
 import {

@@ -1,8 +1,9 @@
-import { LIMITS, absentFrom, personSchema, routes } from '@waxfold/protocol'
+import { absentFrom, personSchema, routes } from '@waxfold/protocol'
 
 import { lists, signEpoch } from '@/libs/e2ee/epoch'
 import { unacceptedKeys } from '@/libs/e2ee/epoch-trust'
 import type { KeyedPerson } from '@/libs/e2ee/trust'
+import { groupSizeSchema } from '@/schemas/message.schema'
 import type { GroupChange } from '@/store/threads/thread-jobs'
 import type { ThreadView } from '@/store/threads/threads.selectors'
 import { UserError } from '@/utils/user-error'
@@ -45,7 +46,8 @@ export function createEpochs(
 		const isUsable =
 			epoch?.key &&
 			epoch.number === key_epoch &&
-			epoch.name === name &&
+			// A member who has reset signs back in without the name, and learns it from the next epoch.
+			(epoch.name !== '' || name === '') &&
 			epoch.members.length === members.length &&
 			members.every(member => lists(epoch, member)) &&
 			unacceptedKeys(chain, store.getState().pins.list, me).length === 0
@@ -77,10 +79,7 @@ export function createEpochs(
 		const members = last
 			? [...thread.members, ...newcomers]
 			: [me, ...absentFrom([me], thread.members), ...newcomers]
-		if (members.length > LIMITS.groupMembers)
-			throw new UserError(
-				`A group can have at most ${LIMITS.groupMembers} members.`
-			)
+		if (newcomers.length > 0) groupSizeSchema.parse(members.length)
 		return signEpoch(crypto, identity, {
 			thread_id: thread.id,
 			kind: thread.kind,

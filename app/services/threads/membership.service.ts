@@ -7,6 +7,7 @@ import {
 
 import type { KeyedPerson } from '@/libs/e2ee/trust'
 import { groupNameSchema, groupSizeSchema } from '@/schemas/message.schema'
+import { NO_DRAFT, draftsSlice } from '@/store/threads/drafts.slice'
 import {
 	type GroupChange,
 	groupJob,
@@ -154,6 +155,9 @@ export function createMembership(
 				if (item.lanes.includes(lane))
 					await outbox.discard(item.client_id)
 			await pages.forget([id])
+			store.dispatch(
+				draftsSlice.actions.changed({ threadId: id, change: NO_DRAFT })
+			)
 		}
 	}
 }

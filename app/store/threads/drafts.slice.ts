@@ -7,6 +7,8 @@ export interface Draft {
 	reply_to?: Reference
 }
 
+export const NO_DRAFT: Draft = { text: '', reply_to: undefined }
+
 export const draftsSlice = createSlice({
 	name: 'messageDrafts',
 	initialState: { entities: {} as Record<string, Draft> },
@@ -18,7 +20,7 @@ export const draftsSlice = createSlice({
 			}: PayloadAction<{ threadId: string; change: Partial<Draft> }>
 		) {
 			const draft = {
-				text: '',
+				...NO_DRAFT,
 				...entities[payload.threadId],
 				...payload.change
 			}

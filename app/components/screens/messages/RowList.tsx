@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 
 import { CardItem } from '@/components/ui/list/CardItem'
+import { OrderedCell } from '@/components/ui/list/OrderedCell'
 
 interface RowListProps<Item> {
 	data: Item[]
@@ -18,6 +19,7 @@ export function RowList<Item>({ data, keyOf, renderRow }: RowListProps<Item>) {
 		<FlashList
 			data={data}
 			keyExtractor={keyOf}
+			CellRendererComponent={OrderedCell}
 			contentContainerStyle={GUTTER}
 			maintainVisibleContentPosition={FOLLOW_TOP}
 			keyboardShouldPersistTaps='handled'

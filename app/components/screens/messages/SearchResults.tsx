@@ -15,6 +15,7 @@ import { formatRecent } from '@/utils/format'
 
 import { RowList } from './RowList'
 import { SearchStatus } from './SearchStatus'
+import { shortName } from './short-name'
 import { useMessageSearch } from './useMessageSearch'
 
 function HitRow({
@@ -41,7 +42,7 @@ function HitRow({
 			onPress={() => open('Thread', { id, at: message.number })}
 		>
 			<Text variant='caption' tone='soft' numberOfLines={2}>
-				{`${sender}: ${before}`}
+				{`${shortName(sender)}: ${before}`}
 				<Text variant='caption' tone='link' className='font-semibold'>
 					{match}
 				</Text>

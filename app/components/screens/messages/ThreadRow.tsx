@@ -22,6 +22,8 @@ import type { InboxItem } from '@/store/threads/inbox.selectors'
 import { selectName } from '@/store/threads/threads.selectors'
 import { formatRecent, plural } from '@/utils/format'
 
+import { shortName } from './short-name'
+
 function usePreview({ thread, message, draft }: InboxItem) {
 	const sender = useAppSelector(state =>
 		selectName(state, message?.sender_id)
@@ -39,7 +41,11 @@ function usePreview({ thread, message, draft }: InboxItem) {
 		message &&
 		message.body.type !== 'absent' &&
 		(!thread.peer || message.sender_id === me.id)
-	return { label: isNamed ? sender : '', tone: 'soft', text } as const
+	return {
+		label: isNamed ? shortName(sender) : '',
+		tone: 'soft',
+		text
+	} as const
 }
 
 export const ThreadRow = memo(function ThreadRow(item: InboxItem) {

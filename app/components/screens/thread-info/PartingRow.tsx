@@ -7,7 +7,6 @@ import { useAction } from '@/hooks/useAction'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useDialogs } from '@/hooks/useDialogs'
 import { useSession } from '@/hooks/useSession'
-import { showTab } from '@/navigation/stacks'
 
 import type { ThreadView } from '@/store/threads/threads.selectors'
 

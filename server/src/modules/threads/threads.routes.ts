@@ -2,6 +2,7 @@ import { routes } from '@waxfold/protocol'
 import type { FastifyInstance } from 'fastify'
 
 import { transact } from '../../db/database'
+import type { Rate } from '../../limits/limits'
 import { serve } from '../../plugins/serve'
 import { Refusal } from '../../refusal'
 import type { Services } from '../../services'
@@ -17,9 +18,17 @@ import { createSendBatches } from './send-batches'
 import { invalidRecord, readSignedEpoch } from './signed-epoch'
 import { listEverJoined, listUpdates } from './updates.repository'
 
+/** Each can put a request in front of 49 strangers. */
+const NEW_THREADS: Rate = {
+	name: 'threads',
+	count: 1000,
+	seconds: 3600,
+	what: 'new conversations'
+}
+
 export function serveThreads(
 	app: FastifyInstance,
-	{ db, events }: Services,
+	{ db, events, limits }: Services,
 	membership: Membership
 ) {
 	const append = createSendBatches(db)
@@ -59,7 +68,7 @@ export function serveThreads(
 		}
 	)
 
-	serve(app, routes.postEpoch, ({ params, body, caller }) => {
+	serve(app, routes.postEpoch, async ({ params, body, caller }) => {
 		const epoch = readSignedEpoch(body.record)
 		if (epoch.signer_id !== caller.userId)
 			throw new Refusal(
@@ -68,6 +77,7 @@ export function serveThreads(
 			)
 		if (epoch.thread_id !== params.id)
 			throw invalidRecord('it belongs to another thread')
+		if (epoch.number === 1) await limits.take(NEW_THREADS, caller.userId)
 		return transact(db, tx => membership.addEpoch(tx, epoch))
 	})
 

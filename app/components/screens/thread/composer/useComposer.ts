@@ -7,6 +7,7 @@ import { useSession } from '@/hooks/useSession'
 
 import { previewOf } from '@/libs/messages/entries'
 import { messageTextSchema } from '@/schemas/message.schema'
+import { NO_DRAFT } from '@/store/threads/drafts.slice'
 import {
 	type ShownMessage,
 	selectMessages
@@ -38,7 +39,7 @@ export function useComposer(
 			})
 			toast.error(error)
 		})
-		threads.saveDraft(id, { text: '', reply_to: undefined })
+		threads.saveDraft(id, NO_DRAFT)
 	}
 
 	const [saveEdit] = useAction(async (message: ShownMessage) => {

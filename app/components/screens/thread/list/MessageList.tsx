@@ -1,28 +1,25 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Lock from 'lucide-react-native/icons/lock'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { CountBadge } from '@/components/ui/badge/CountBadge'
 import { IconButton } from '@/components/ui/button/IconButton'
+import { OrderedCell } from '@/components/ui/list/OrderedCell'
 import { EmptyState } from '@/components/ui/state/EmptyState'
 import { LoadingState } from '@/components/ui/state/LoadingState'
-import { useAppSelector } from '@/hooks/useAppSelector'
 
-import { noticesOf } from '@/libs/messages/notices'
-import { readersOf, selectMessages } from '@/store/threads/messages.selectors'
-import {
-	type ThreadView,
-	selectCircle
-} from '@/store/threads/threads.selectors'
+import { readersOf } from '@/store/threads/messages.selectors'
+import type { ThreadView } from '@/store/threads/threads.selectors'
 
 import type { ThreadHistory } from '../useHistory'
 import { MessageRow } from './MessageRow'
 import { ListStart, TimelineLine } from './TimelineLine'
-import { type TimelineItem, timelineOf } from './timeline'
+import type { TimelineItem } from './timeline'
 import { useOlder } from './useOlder'
 import { useReading } from './useReading'
+import { useTimeline } from './useTimeline'
 
 interface MessageListProps {
 	thread: ThreadView
@@ -40,25 +37,6 @@ const AS_A_CHAT = {
 const AT_A_GLANCE = { minimumViewTime: 100 }
 const PADDING = { paddingBottom: 10 }
 
-function useTimeline(
-	{ id, chain }: ThreadView,
-	{ after, hasOlder, unread }: ThreadHistory
-) {
-	const { me, pins } = useAppSelector(selectCircle)
-	const messages = useAppSelector(state => selectMessages(state, id))
-	const notices = useMemo(() => noticesOf(chain, pins, me), [chain, me, pins])
-	return useMemo(
-		() =>
-			timelineOf({
-				messages,
-				unread,
-				hasOlder,
-				notices: notices.filter(notice => notice.after >= (after ?? 0))
-			}),
-		[after, hasOlder, messages, notices, unread]
-	)
-}
-
 function Scroller({
 	thread,
 	history,
@@ -66,6 +44,7 @@ function Scroller({
 	items
 }: MessageListProps & { items: TimelineItem[] }) {
 	const list = useRef<FlashListRef<TimelineItem>>(null)
+	const [height, setHeight] = useState(0)
 	const [isAtEnd, setAtEnd] = useState(true)
 	const [inSight, setInSight] = useState<string[]>([])
 	const { target } = history
@@ -96,10 +75,16 @@ function Scroller({
 			aria-label='Conversation'
 			aria-live='off'
 			className='flex-1'
+			// FlashList places a short list by the height it measured last, so it needs one more pass.
+			onLayout={({ nativeEvent: { layout } }) =>
+				requestAnimationFrame(() => setHeight(layout.height))
+			}
 		>
 			<FlashList
 				ref={list}
 				data={items}
+				extraData={height}
+				CellRendererComponent={OrderedCell}
 				keyExtractor={item => item.key}
 				getItemType={item =>
 					item.kind === 'message' ? item.message.body.type : item.kind

@@ -15,6 +15,7 @@ export type TimelineItem =
 	MessageItem | { kind: 'line' | 'unread'; key: string; text: string }
 
 interface Timeline {
+	userId: string
 	messages: ShownMessage[]
 	notices: Notice[]
 	unread: { after: number; count: number }
@@ -33,12 +34,21 @@ const continues = (before: ShownMessage, message: ShownMessage) =>
 	Date.parse(message.created_at) - Date.parse(before.created_at) < RUN_MS
 
 /** Puts days, the group's changes and the unread divider between the messages. */
-export function timelineOf({ messages, notices, unread, hasOlder }: Timeline) {
+export function timelineOf({
+	userId,
+	messages,
+	notices,
+	unread,
+	hasOlder
+}: Timeline) {
 	const items: TimelineItem[] = []
 	const waiting = [...notices]
 	const firstUnread =
 		unread.count > 0 &&
-		messages.find(({ number, queued }) => number > unread.after && !queued)
+		messages.find(
+			({ number, sender_id }) =>
+				number > unread.after && sender_id !== userId
+		)
 	// The first day's line waits for older history, or it would move as that comes in.
 	let day = hasOlder ? null : ''
 

@@ -1,0 +1,33 @@
+import { useMemo } from 'react'
+
+import { useAppSelector } from '@/hooks/useAppSelector'
+
+import { noticesOf } from '@/libs/messages/notices'
+import { selectMessages } from '@/store/threads/messages.selectors'
+import {
+	type ThreadView,
+	selectCircle
+} from '@/store/threads/threads.selectors'
+
+import type { ThreadHistory } from '../useHistory'
+import { timelineOf } from './timeline'
+
+export function useTimeline(
+	{ id, chain }: ThreadView,
+	{ after, hasOlder, unread }: ThreadHistory
+) {
+	const { me, pins } = useAppSelector(selectCircle)
+	const messages = useAppSelector(state => selectMessages(state, id))
+	const notices = useMemo(() => noticesOf(chain, pins, me), [chain, me, pins])
+	return useMemo(
+		() =>
+			timelineOf({
+				userId: me.id,
+				messages,
+				unread,
+				hasOlder,
+				notices: notices.filter(notice => notice.after >= (after ?? 0))
+			}),
+		[after, hasOlder, me.id, messages, notices, unread]
+	)
+}
