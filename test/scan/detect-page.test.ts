@@ -75,6 +75,18 @@ describe('is sure of the corners, from the top left, of', () => {
 				sheet(PAGE, [...words(8, 25), ['#234', 10, 30, 80, 55]])
 			]
 		],
+		[
+			'a page with a dark heading up to its edge',
+			PAGE,
+			[
+				WOOD,
+				sheet(PAGE, [
+					['#223', 0, 0, 100, 15],
+					...words(4, 11, '#eee'),
+					...words(20)
+				])
+			]
+		],
 		['a steep view', STEEP, [WOOD, sheet(STEEP)]],
 		['a page turned by 33°', TURNED, [planks(), sheet(TURNED)]],
 		['a narrow receipt', RECEIPT, [WOOD, sheet(RECEIPT)]],
@@ -115,17 +127,6 @@ describe('is unsure of', () => {
 				WOOD,
 				sheet(quadOf([60, 130], [330, 120], [340, 680], [50, 690])),
 				sheet(quadOf([390, 200], [560, 215], [550, 620], [380, 610]))
-			]
-		],
-		[
-			'a page whose dark heading could be the desk',
-			[
-				WOOD,
-				sheet(PAGE, [
-					['#223', 0, 0, 100, 15],
-					...words(4, 11, '#eee'),
-					...words(20)
-				])
 			]
 		]
 	])('%s', async (_, layers) => {

@@ -52,6 +52,10 @@ function stopAt(trace: Trace, other: Trace, onward: 1 | -1): Stop {
 	return { trace, along, totals: trace.totalsAt(along), overshoot }
 }
 
+/** The share of the way from one stop to another on its line along which an edge runs. */
+export const visibleBetween = (from: Stop, to: Stop) =>
+	(to.totals.edge - from.totals.edge) / (to.along - from.along)
+
 function sideBetween({ departure }: Corner, end: Corner): Side | undefined {
 	const { arrival } = end
 	const { isFrame } = arrival.trace
@@ -59,7 +63,7 @@ function sideBetween({ departure }: Corner, end: Corner): Side | undefined {
 	if (length < SHORTEST_SIDE) return
 	const from = departure.totals
 	const to = arrival.totals
-	const visible = isFrame ? 1 : (to.edge - from.edge) / length
+	const visible = isFrame ? 1 : visibleBetween(departure, arrival)
 	if (visible < LEAST_VISIBLE) return
 	const score =
 		(to.score - from.score) / length +

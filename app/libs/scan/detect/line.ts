@@ -19,12 +19,13 @@ export function lineThrough(from: Point, to: Point): Line {
 	}
 }
 
-export const sidesOf = ([a, b, c, d]: Quad) => [
-	lineThrough(a, b),
-	lineThrough(b, c),
-	lineThrough(c, d),
-	lineThrough(d, a)
-]
+export const sidesOf = ([a, b, c, d]: Quad) =>
+	[
+		lineThrough(a, b),
+		lineThrough(b, c),
+		lineThrough(c, d),
+		lineThrough(d, a)
+	] as const
 
 export const pointAt = (line: Line, along: number): Point => ({
 	x: line.x + along * line.dx,

@@ -3,8 +3,8 @@ import type { Pixels } from './pixels.interface'
 /** A screen has a ground and a bar or two. */
 const SCREEN_COLOURS = 3
 /** Shares of the rim. */
-const MOSTLY = 0.55
-const NEARLY_ALL = 0.8
+const FLAT_SHARE = 0.55
+const WHITE_SHARE = 0.7
 /** Grey levels. */
 const SCANNER_WHITE = 238
 const CRUSHED_BLACK = 12
@@ -47,9 +47,9 @@ export function readRim(pixels: Pixels) {
 	const white = ring.filter(colour => Math.min(...colour) >= SCANNER_WHITE)
 	const lit = ring.filter(colour => Math.max(...colour) > CRUSHED_BLACK)
 	if (
-		white.length >= NEARLY_ALL * ring.length ||
-		countFlat(lit) >= MOSTLY * ring.length
+		white.length >= WHITE_SHARE * ring.length ||
+		countFlat(lit) >= FLAT_SHARE * ring.length
 	)
 		return 'artificial'
-	return countFlat(ring) >= MOSTLY * ring.length ? 'black' : 'natural'
+	return countFlat(ring) >= FLAT_SHARE * ring.length ? 'black' : 'natural'
 }

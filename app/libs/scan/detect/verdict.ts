@@ -1,112 +1,144 @@
 import { type Point, type Quad, skewOf } from '../geometry'
 import type { Candidate } from './candidates'
+import { visibleBetween } from './corners'
 import type { Scene } from './cues'
-import { type Line, between, depthOf, offFrame, sidesOf } from './line'
+import { between, depthOf, offFrame, sidesOf } from './line'
 import { PATCH_SIZE, type Patch } from './patches'
 
-/** Below these, an outline is as likely a tile, a laptop or chance. */
-const LEAST_SCORE = 21
-const LEAST_VISIBLE = 0.5
-const MOST_SKEW = 0.12
+/** Beyond these, an outline is as likely a tile, a laptop or chance. */
+const FEWEST_EDGES = 2
+const LEAST_EDGE_SCORE = 5.2
+const MOST_SKEW = 0.15
 /** The lead in log odds that the best needs over a larger outline, and over one that holds more print. */
 const LEAD_OVER_LARGER = 2
 const LEAD_OVER_FULLER = 4
 /** In pixels: outlines closer than this follow the same curled edge. */
 const SAME_EDGE = 7
+/** In pixels: something this far from the middle is not what the photo is of. */
+const POOR_AIM = 24
+const PLAINLY_VISIBLE = 0.7
+const PLAINLY_LIGHTER = 1.05
 /** Amounts of print, in patches. */
-const A_WORD = 6
+const A_LETTER = 1
+const A_WORD = 4
 const A_LINE = 30
-const CLEARLY_LIGHTER = 1.05
+const MOST_OF_THE_PRINT = 0.8
 /** Against the best outline's print. */
 const SECOND_PAGE_PRINT = 0.25
 
-/** The score of an edge that runs on for most of the stretch past a corner. */
-const RUNS_ON = -0.8
-
-const beyond = (sides: Line[], point: Point) =>
-	sides.reduce(
-		(most, side) => Math.max(most, -depthOf(side, point)),
-		-Infinity
-	)
-
-const looksLikePage = ({ score, sides, quad }: Candidate, scene: Scene) =>
-	score >= LEAST_SCORE &&
-	sides.every(side => side.visible >= LEAST_VISIBLE) &&
-	skewOf(quad, scene) <= MOST_SKEW
-
-/** A smaller rival is no danger: if it is the true page, the crop only keeps some desk. */
-function hasRival(best: Candidate, others: Candidate[], scene: Scene) {
-	const sides = sidesOf(best.quad)
-	const isOutside = (point: Point) => beyond(sides, point) > SAME_EDGE
-	return others.some(other => {
-		const { quad, print } = other
-		const lead = best.score - other.score
-		const isLarger = () =>
-			other.sides.some(({ end }, i) =>
-				isOutside(between(quad[i]!, end, 0.5))
-			)
-		const isFuller = () =>
-			print > best.print + A_WORD && quad.some(isOutside)
-		const isSecondPage = () =>
-			print > SECOND_PAGE_PRINT * best.print &&
-			isOutside(between(quad[0], quad[2], 0.5)) &&
-			looksLikePage(other, scene)
-		return (
-			(lead < LEAD_OVER_LARGER && isLarger()) ||
-			(lead < LEAD_OVER_FULLER && isFuller()) ||
-			isSecondPage()
+/** Gives how far a point is inside a quad: negative when it is outside. */
+function depthIn(quad: Quad) {
+	const [a, b, c, d] = sidesOf(quad)
+	return (point: Point) =>
+		Math.min(
+			depthOf(a, point),
+			depthOf(b, point),
+			depthOf(c, point),
+			depthOf(d, point)
 		)
-	})
 }
 
-/** When both of a side's neighbours run on past it, it may be a fold or the foot of a dark heading. */
-const runsOn = ({ sides }: Candidate) =>
-	sides.some(
-		({ end }, i) =>
-			end.departure.overshoot < RUNS_ON &&
-			sides[(i + 3) % 4]!.end.arrival.overshoot < RUNS_ON
+const sum = (patches: Patch[], key: keyof Patch) =>
+	patches.reduce((total, patch) => total + patch[key], 0)
+
+/** Leaves out the rim, where the paper's own shadow looks like print. */
+function printWithin(quad: Quad, patches: Patch[]) {
+	const depth = depthIn(quad)
+	return sum(
+		patches.filter(patch => depth(patch) > PATCH_SIZE / 2),
+		'print'
 	)
+}
+
+function looksLikePage({ sides, quad, print }: Candidate, scene: Scene) {
+	const edges = sides.filter(side => !side.isFrame)
+	// Unless it holds most of the print, only a whole outline tells paper from a plank.
+	const needed =
+		print > Math.max(A_LINE, MOST_OF_THE_PRINT * scene.print)
+			? FEWEST_EDGES
+			: sides.length
+	return (
+		edges.length >= needed &&
+		edges.every(edge => edge.score >= LEAST_EDGE_SCORE) &&
+		skewOf(quad, scene) <= MOST_SKEW
+	)
+}
+
+/** Both of a side's neighbours run on to another edge, so it may be a fold or the foot of a dark heading. */
+const hasExtension = ({ sides }: Candidate) =>
+	sides.some(({ end }, i) => {
+		const start = sides[(i + 3) % 4]!.end
+		const previous = sides[(i + 2) % 4]!.end
+		return [...previous.sides.values()].some(({ end: further }) => {
+			const far = further.sides.get(end.departure.trace)
+			return (
+				far &&
+				!far.isFrame &&
+				further.arrival.along > start.arrival.along + SAME_EDGE &&
+				far.visible > PLAINLY_VISIBLE &&
+				visibleBetween(start.arrival, further.arrival) >
+					PLAINLY_VISIBLE &&
+				visibleBetween(far.end.departure, end.departure) >
+					PLAINLY_VISIBLE
+			)
+		})
+	})
 
 /** A dark shape amid print on a lighter ground is a picture on a page, not a card on a desk. */
-function isPicture(crop: Quad, { patches }: Scene) {
-	const sides = sidesOf(crop)
-	const inside: Patch[] = []
-	const outside: Patch[] = []
-	for (const patch of patches.all)
-		(beyond(sides, patch) > 0 ? outside : inside).push(patch)
-	const light =
-		inside.reduce((sum, patch) => sum + patch.light, 0) / inside.length
-	const lighter = outside.filter(
-		patch => patch.light > CLEARLY_LIGHTER * light
-	)
-	return (
-		lighter.length > outside.length / 3 &&
-		lighter.reduce((sum, patch) => sum + patch.marked, 0) > A_LINE
-	)
-}
-
-/** Pulling a corner back into the frame takes a sliver off the page. */
-function trimsPrint(outline: Quad, crop: Quad, scene: Scene) {
-	if (outline.every(corner => offFrame(corner, scene) < PATCH_SIZE))
-		return false
-	const [page, kept] = [sidesOf(outline), sidesOf(crop)]
-	return scene.patches.all.some(
-		patch =>
-			patch.print > 0.5 &&
-			beyond(kept, patch) > 0 &&
-			beyond(page, patch) < -PATCH_SIZE
-	)
+function isPicture(kept: Patch[], lost: Patch[]) {
+	const light = sum(kept, 'light') / kept.length
+	const lighter = lost.filter(patch => patch.light > PLAINLY_LIGHTER * light)
+	return lighter.length > lost.length / 2 && sum(lighter, 'marked') > A_LINE
 }
 
 /** Whether the photo can be cut to `crop`, which came from the best candidate, without asking. */
-export const isSafeCrop = (
+export function isSafeCrop(
 	crop: Quad,
 	best: Candidate,
 	others: Candidate[],
 	scene: Scene
-) =>
-	looksLikePage(best, scene) &&
-	!runsOn(best) &&
-	!isPicture(crop, scene) &&
-	!hasRival(best, others, scene) &&
-	!trimsPrint(best.quad, crop, scene)
+) {
+	if (!looksLikePage(best, scene) || hasExtension(best)) return false
+
+	const depth = depthIn(crop)
+	if (depth({ x: scene.width / 2, y: scene.height / 2 }) < -POOR_AIM)
+		return false
+
+	const kept: Patch[] = []
+	const lost: Patch[] = []
+	for (const patch of scene.patches.all)
+		if (depth(patch) < 0) lost.push(patch)
+		else kept.push(patch)
+	if (isPicture(kept, lost)) return false
+
+	// Pulling a corner back into the frame takes a sliver off the page.
+	const lostPrint = lost.filter(patch => patch.print > 0)
+	const isPulledIn = best.quad.some(
+		corner => offFrame(corner, scene) > PATCH_SIZE
+	)
+	if (isPulledIn && printWithin(best.quad, lostPrint) > A_LETTER) return false
+
+	// A smaller rival is no danger: if it is the true page, the crop only keeps some desk.
+	const isOutside = (a: Point, b: Point) =>
+		depth(between(a, b, 0.5)) < -SAME_EDGE
+	const printBeyond = lostPrint.filter(
+		patch => depth(patch) < -PATCH_SIZE / 2
+	)
+	const isLarger = ({ quad, sides }: Candidate) =>
+		sides.some(({ end }, i) => isOutside(quad[i]!, end))
+	const isFuller = ({ quad }: Candidate) =>
+		printWithin(quad, printBeyond) > A_WORD
+	const isSecondPage = (other: Candidate) =>
+		other.print > SECOND_PAGE_PRINT * best.print &&
+		isOutside(other.quad[0], other.quad[2]) &&
+		depthIn(other.quad)(between(crop[0], crop[2], 0.5)) < 0 &&
+		looksLikePage(other, scene)
+	return !others.some(other => {
+		const lead = best.score - other.score
+		return (
+			(lead < LEAD_OVER_LARGER && isLarger(other)) ||
+			(lead < LEAD_OVER_FULLER && isFuller(other)) ||
+			isSecondPage(other)
+		)
+	})
+}
