@@ -22,13 +22,8 @@ export async function* zipChunks(loads: Load[]) {
 		if (!file) return
 		const entry = new ZipPassThrough(unique(file.name))
 		zip.add(entry)
-		for (
-			let offset = 0;
-			offset < file.bytes.length;
-			offset += SLICE_BYTES
-		) {
-			// A copy, so that whoever keeps a chunk does not keep the whole file.
-			entry.push(file.bytes.slice(offset, offset + SLICE_BYTES))
+		for (const chunk of file.chunks) {
+			entry.push(chunk)
 			yield* ready.splice(0)
 			await pause()
 		}

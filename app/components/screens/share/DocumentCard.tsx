@@ -16,7 +16,7 @@ export function DocumentCard({
 	...card
 }: CardProps<CardBody>) {
 	return (
-		<View className='gap-1.5 py-1'>
+		<View className='w-[272px] max-w-full gap-1.5 py-1'>
 			{'note' in body && body.note !== '' && (
 				<Text tone={cardLook(card.own).text}>{body.note}</Text>
 			)}
