@@ -21,6 +21,10 @@ html {
 	outline: none;
 }
 
+:root ::placeholder {
+	color: hsl(var(--soft));
+}
+
 ::selection {
 	background: hsl(var(--link) / 0.35);
 }

@@ -75,7 +75,7 @@ test('a resize keeps what is typed in the list and in the detail pane', async ({
 	await expect(field(page, 'Search messages')).toHaveValue('lease')
 })
 
-test('the keyboard reaches nothing under the screen in front', async ({
+test('the keyboard reaches nothing under the screen in front, and returns to where it was', async ({
 	newUser
 }) => {
 	const { page } = await newUser('Ada', PHONE)
@@ -94,4 +94,7 @@ test('the keyboard reaches nothing under the screen in front', async ({
 		'- button "Add contact"',
 		'- button "New group"'
 	])
+
+	await button(page, 'Back').press('Enter')
+	await expect(button(page, 'Contacts')).toBeFocused()
 })

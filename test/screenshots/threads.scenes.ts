@@ -27,7 +27,7 @@ export async function messages({ scene, newUser, newClient }) {
 		newClient(LONG_NAME)
 	])
 	await tab(page, 'Messages').click()
-	await text(page, 'No messages yet').waitFor()
+	await text(page, 'Start a conversation').waitFor()
 	await scene(page, 'empty')
 
 	await befriend(client, clinic, doctor)

@@ -22,13 +22,6 @@ export function SessionBanners() {
 	)
 
 	const [goOn, isGoingOn] = useAction(async () => {
-		const confirmed = await confirm({
-			title: 'Go on from the server’s data?',
-			message:
-				'This happens when a backup is restored. If its administrator has restored none, the server may have been tampered with.\n\nGoing on loads everything afresh, and tells you what has come undone.',
-			action: 'Go on'
-		})
-		if (!confirmed) return
 		const undone = await sync.goOn()
 		await inform(
 			'Up to date with the server',
@@ -36,6 +29,16 @@ export function SessionBanners() {
 				'Nothing that this device knows of has come undone.'
 		)
 	})
+
+	async function review() {
+		const confirmed = await confirm({
+			title: 'Go on from the server’s data?',
+			message:
+				'This happens when a backup is restored. If its administrator has restored none, the server may have been tampered with.\n\nGoing on loads everything afresh, and tells you what has come undone.',
+			action: 'Go on'
+		})
+		if (confirmed) goOn()
+	}
 
 	return (
 		<>
@@ -56,7 +59,7 @@ export function SessionBanners() {
 						label='Review'
 						variant='link'
 						busy={isGoingOn}
-						onPress={goOn}
+						onPress={review}
 					/>
 				</Banner>
 			)}

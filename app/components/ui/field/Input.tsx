@@ -18,10 +18,12 @@ export function Input({ className, ...props }: InputProps) {
 	const { soft, link } = useColours()
 	return (
 		<TextInput
+			// A browser would keep what is typed, unencrypted, to suggest or restore it.
+			autoComplete='off'
 			placeholderTextColor={soft}
 			cursorColor={link}
 			className={cn(
-				'framed min-w-0 flex-1 self-stretch rounded-xl font-normal text-[15px] text-ink web:placeholder:text-soft',
+				'framed min-w-0 flex-1 self-stretch rounded-xl font-normal text-[15px] text-ink',
 				className
 			)}
 			{...props}

@@ -26,7 +26,6 @@ export function SearchField({ label, className, ...props }: SearchFieldProps) {
 				placeholder={label}
 				enterKeyHint='search'
 				autoCapitalize='none'
-				autoComplete='off'
 				autoCorrect={false}
 				className='px-2.5'
 				onKeyPress={event =>

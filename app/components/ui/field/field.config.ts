@@ -8,13 +8,12 @@ const VERBATIM = {
 const SECRET = { ...VERBATIM, secureTextEntry: true }
 
 export const FIELD_KINDS = {
-	// A browser would keep what is typed, unencrypted, to suggest it later.
-	text: { autoComplete: 'off' },
+	text: {},
 	name: { autoComplete: 'name', autoCapitalize: 'words' },
 	email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
-	address: { ...VERBATIM, inputMode: 'url', autoComplete: 'off' },
+	address: { ...VERBATIM, inputMode: 'url' },
 	code: { ...VERBATIM, inputMode: 'numeric', autoComplete: 'one-time-code' },
 	password: { ...SECRET, autoComplete: 'current-password' },
 	newPassword: { ...SECRET, autoComplete: 'new-password' },
-	secret: { ...SECRET, autoComplete: 'off' }
+	secret: SECRET
 } satisfies Record<string, TextInputProps>

@@ -29,7 +29,7 @@ export function Segmented<Value>({
 						role='radio'
 						aria-label={option.label}
 						aria-checked={chosen}
-						className='min-h-11 shrink grow basis-auto rounded-xl p-[3px]'
+						className='min-h-11 shrink grow rounded-xl p-[3px]'
 						onPress={() => onChange(option.value)}
 					>
 						<View

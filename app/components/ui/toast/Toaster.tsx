@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 
 import { useAction } from '@/hooks/useAction'
+import { useIsWide } from '@/hooks/useIsWide'
+
+import { cn } from '@/utils/cn'
 
 import { Button } from '../button/Button'
 import { IconButton } from '../button/IconButton'
@@ -14,8 +17,11 @@ import type { ToastContent } from './toast'
 
 /** Clears the tab bar, the composer and a form's main button. */
 const LIFT = 84
+/** Clears the header. */
+const DROP = 64
 
 function ToastCard({ message, detail, action, isError }: ToastContent) {
+	const isWide = useIsWide()
 	const [act] = useAction(() => {
 		Toast.hide()
 		return action?.onPress()
@@ -24,12 +30,19 @@ function ToastCard({ message, detail, action, isError }: ToastContent) {
 	return (
 		<View
 			role={isError ? 'alert' : 'status'}
-			className='max-w-[92%] flex-row items-center rounded-2xl border border-edge/40 bg-raised pl-4 pr-1 web:shadow-xl sm:max-w-md'
+			className={cn(
+				'flex-row items-center rounded-2xl border border-edge/40 bg-raised pl-4 pr-1 web:shadow-xl',
+				// Over the list, where it covers nothing that is being read.
+				isWide ? 'ml-[216px] w-[328px] self-start' : 'w-[92%] max-w-md'
+			)}
 		>
-			<View className='shrink flex-row items-center gap-2.5 py-3 pr-2'>
+			<View className='flex-1 flex-row items-center gap-2.5 py-3 pr-2'>
 				{isError && <Icon icon={CircleAlert} tone='danger' />}
 				<View className='shrink'>
-					<Text variant={detail ? 'label' : 'body'} numberOfLines={8}>
+					<Text
+						variant={detail ? 'label' : 'body'}
+						numberOfLines={detail ? 1 : 8}
+					>
 						{message}
 					</Text>
 					{!!detail && (
@@ -59,12 +72,12 @@ const CONFIG = {
 }
 
 export function Toaster() {
-	const { bottom } = useSafeAreaInsets()
+	const { top, bottom } = useSafeAreaInsets()
 	return (
 		<Toast
 			config={CONFIG}
 			type='card'
-			position='bottom'
+			topOffset={top + DROP}
 			bottomOffset={bottom + LIFT}
 		/>
 	)

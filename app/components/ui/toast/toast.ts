@@ -5,6 +5,7 @@ import { describeError } from '@/services/api/error.api'
 
 export interface ToastContent {
 	message: string
+	/** Makes it a notice from someone else, which comes from the top. */
 	detail?: string
 	action?: { label: string; onPress: () => unknown }
 	isError?: boolean
@@ -17,6 +18,7 @@ function show(content: ToastContent) {
 	AccessibilityInfo.announceForAccessibility(content.message)
 	Toast.show({
 		props: content,
+		position: content.detail ? 'top' : 'bottom',
 		visibilityTime: content.action || content.isError ? LONG_MS : BRIEF_MS
 	})
 }
