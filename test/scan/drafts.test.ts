@@ -211,8 +211,16 @@ test('a retake takes the old page’s place, but only if it can be read', async 
 	)
 	await add(ada, ['torn'], retake)
 	expect(namesIn(ada)).toEqual(['one', 'two'])
-	await add(ada, ['better'], retake)
-	expect(namesIn(ada)).toEqual(['better', 'two'])
+
+	const { scan } = ada.session
+	const [, id] = await Promise.all([
+		scan.add([photoOf('better')], retake),
+		scan.save({})
+	])
+	expect((await notesOn(ada, id)).join().match(/<\w+>/g)).toEqual([
+		'<better>',
+		'<two>'
+	])
 })
 
 test('a page that was not found for sure stays whole and marked, also after Cancel', async () => {

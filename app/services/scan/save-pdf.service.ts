@@ -5,7 +5,11 @@ import { v4 as uuid } from 'uuid'
 import { fromBase64, sourceOf, toJsonBytes } from '@/libs/bytes'
 import { selectDocument } from '@/store/documents/documents.selectors'
 import type { Print } from '@/store/scan/scan.interface'
-import { selectDraft, selectDraftPages } from '@/store/scan/scan.selectors'
+import {
+	selectDraft,
+	selectDraftPages,
+	selectIsPrinted
+} from '@/store/scan/scan.selectors'
 import { UserError } from '@/utils/user-error'
 
 import type { DocumentServices } from '../documents/documents.module'
@@ -54,13 +58,16 @@ export function createPdfSaver(
 			report(progress, index + 1, page_ids.length)
 		}
 		const state = store.getState()
-		if (selectDraft(state, draft).page_ids !== page_ids)
+		const pages = selectDraftPages(state, draft)
+		const wasRefused = page_ids.some(id => !state.scan.entities[id]?.scan)
+		if (
+			wasRefused ||
+			!pages.every(({ scan }) => selectIsPrinted(state, scan))
+		)
 			throw new UserError(
 				'The pages changed while saving. Check them, then save again.'
 			)
-		return selectDraftPages(state, draft).flatMap(
-			page => page.scan?.print ?? []
-		)
+		return pages.flatMap(page => page.scan?.print ?? [])
 	}
 
 	async function* readPrints(prints: Print[], progress: Progress) {

@@ -1,5 +1,7 @@
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 
+import { scanSlice } from './scan.slice'
+
 export const scanStatusSlice = createSlice({
 	name: 'scanStatus',
 	initialState: {
@@ -17,5 +19,9 @@ export const scanStatusSlice = createSlice({
 		dismissed(state) {
 			state.problems = []
 		}
-	}
+	},
+	extraReducers: builder =>
+		builder.addCase(scanSlice.actions.forgotten, state => {
+			state.problems = []
+		})
 })

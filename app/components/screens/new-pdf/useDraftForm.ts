@@ -19,7 +19,9 @@ export function useDraftForm(target: PdfTarget) {
 	const { scan } = useSession()
 	const { back, replace } = useAppNavigation()
 	const draft = draftKey(target)
-	const title = useAppSelector(state => selectDraft(state, draft).title)
+	const { title, page_ids } = useAppSelector(state =>
+		selectDraft(state, draft)
+	)
 
 	const form = useAppForm(
 		target.documentId ? versionSchema : documentSchema,
@@ -32,7 +34,8 @@ export function useDraftForm(target: PdfTarget) {
 		}
 	)
 
-	const { subscribe } = form
+	const { clearErrors, subscribe } = form
+	useEffect(() => clearErrors('root'), [clearErrors, page_ids])
 	useEffect(
 		() =>
 			subscribe({

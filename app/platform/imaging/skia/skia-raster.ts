@@ -5,7 +5,7 @@ import type { Pixels } from '@/libs/scan/detect/detect-page'
 import { type Size, homography, invert } from '@/libs/scan/geometry'
 import { WHOLE_PHOTO, inPixels } from '@/libs/scan/page-edit'
 import type { Raster } from '@/libs/scan/raster.interface'
-import { scaleSize } from '@/libs/scan/size'
+import { pixelCount, scaleSize } from '@/libs/scan/size'
 
 /** The twin of clean-pixels.ts. */
 const CLEAN = `
@@ -71,7 +71,8 @@ export function createSkiaDecoder(
 		keep: Keep,
 		image: SkImage,
 		size: Size,
-		corners = WHOLE_PHOTO
+		corners = WHOLE_PHOTO,
+		mipmaps = MipmapMode.None
 	) {
 		const scales = [size.width, size.height, 1]
 		const matrix = invert(homography(inPixels(corners, sizeOf(image)))).map(
@@ -82,7 +83,7 @@ export function createSkiaDecoder(
 				TileMode.Clamp,
 				TileMode.Clamp,
 				FilterMode.Linear,
-				corners === WHOLE_PHOTO ? MipmapMode.Nearest : MipmapMode.None,
+				mipmaps,
 				Skia.Matrix(matrix)
 			)
 		)
@@ -103,8 +104,20 @@ export function createSkiaDecoder(
 			return surface.makeImageSnapshot()
 		})
 
-	const resized = (image: SkImage, size: Size) =>
-		paint(size, keep => stretch(keep, image, size))
+	const shrunk = async (keep: Keep, image: SkImage, size: Size) =>
+		pixelCount(size) < pixelCount(sizeOf(image))
+			? keep(
+					await paint(size, () =>
+						stretch(
+							keep,
+							image,
+							size,
+							WHOLE_PHOTO,
+							MipmapMode.Nearest
+						)
+					)
+				)
+			: image
 
 	// `Data.fromBytes` takes the whole buffer behind a view, so it gets exact copies.
 	const dataOf = (bytes: Pixels['data']) =>
@@ -115,7 +128,7 @@ export function createSkiaDecoder(
 
 		pixels: size =>
 			tidily(async keep => {
-				const small = keep(await resized(image, size))
+				const small = await shrunk(keep, image, size)
 				const data = sure(
 					small.readPixels(0, 0, rgba(size))
 				) as Uint8Array
@@ -125,7 +138,7 @@ export function createSkiaDecoder(
 		jpeg: (size, quality) =>
 			tidily(
 				async keep =>
-					keep(await resized(image, size)).encodeToBytes(
+					(await shrunk(keep, image, size)).encodeToBytes(
 						library.ImageFormat.JPEG,
 						Math.round(100 * quality)
 					) as Bytes
@@ -133,15 +146,11 @@ export function createSkiaDecoder(
 
 		flatten: (corners, size, scale) =>
 			tidily(async keep => {
-				const photo =
-					scale < 1
-						? keep(
-								await resized(
-									image,
-									scaleSize(sizeOf(image), scale)
-								)
-							)
-						: image
+				const photo = await shrunk(
+					keep,
+					image,
+					scaleSize(sizeOf(image), scale)
+				)
 				return raster(
 					await paint(size, () => stretch(keep, photo, size, corners))
 				)

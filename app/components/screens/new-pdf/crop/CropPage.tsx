@@ -66,6 +66,7 @@ export function CropPage({ route }: ScreenProps<'CropPage'>) {
 				/>
 				<Text
 					role='heading'
+					aria-level={1}
 					variant='heading'
 					className='flex-1 text-center'
 				>
