@@ -88,12 +88,13 @@ export async function photograph(
 			const light =
 				0.83 -
 				0.17 * Math.tanh(9 * (x / size.width + y / size.height - 1.3))
+			const grain = 1 + 0.1 * Math.sin((90 * x + 9 * y) / size.width)
 			const noise = 12 * (random() - 0.5)
 			for (let channel = 0; channel < 3; channel++)
 				pixels[at++] =
 					(isPaper
 						? paper[from + channel]! * 0.88 + 30
-						: DESK[channel]!) *
+						: DESK[channel]! * grain) *
 						LAMP[channel]! *
 						light +
 					noise

@@ -1,7 +1,7 @@
 import type { Pixels } from '../detect/detect-page'
+import { fillFrom } from './fill'
 import {
 	type Grid,
-	average,
 	blue,
 	brightness,
 	green,
@@ -86,20 +86,6 @@ function bareArea(grid: Grid) {
 		if (score > best.score) best = { area, score }
 	}
 	return best.area
-}
-
-/** Carries the bare cells on beneath pictures and tinted boxes, from the outside in. */
-function fillFrom(grid: Grid, bare: number[]) {
-	const known = new Uint8Array(grid.cells.length)
-	for (const index of bare) known[index] = 1
-	for (const index of bare)
-		for (const next of neighbours(grid, index)) {
-			if (known[next]) continue
-			const around = neighbours(grid, next).filter(other => known[other])
-			grid.cells[next] = average(grid.cells, around)
-			known[next] = 1
-			bare.push(next)
-		}
 }
 
 /** Divided by `tint`, so that the cleaned page keeps that colour. */

@@ -10,7 +10,7 @@ export interface Grid extends Size {
 	cells: Uint32Array
 }
 
-const pack = (r: number, g: number, b: number) =>
+export const pack = (r: number, g: number, b: number) =>
 	((((r + 2 * g + b) >> 2) << 24) | (r << 16) | (g << 8) | b) >>> 0
 export const brightness = (cell: number) => cell >>> 24 || 1
 export const red = (cell: number) => (cell >>> 16) & 255
@@ -58,15 +58,4 @@ export function neighbours({ cells, width }: Grid, index: number) {
 	if (index >= width) found.push(index - width)
 	if (index + width < cells.length) found.push(index + width)
 	return found
-}
-
-export function average(cells: Uint32Array, indexes: number[]) {
-	let [r, g, b] = [0, 0, 0]
-	for (const index of indexes) {
-		r += red(cells[index]!)
-		g += green(cells[index]!)
-		b += blue(cells[index]!)
-	}
-	const mean = (sum: number) => Math.round(sum / indexes.length)
-	return pack(mean(r), mean(g), mean(b))
 }
