@@ -215,7 +215,12 @@ describe('import and export', () => {
 			held.push(opened.filter(ref => ref.deref()).length)
 			return file
 		}
+		let written = 0
+		a.platform.exporter.save = async ({ chunks }) => {
+			for await (const chunk of chunks) written += chunk.length
+		}
 		await a.session.exports.zip(ids, 'All')
+		expect(written).toBeGreaterThan(5 * MB)
 		expect(held).toEqual([1, 1, 1, 1, 1])
 	})
 

@@ -1,5 +1,3 @@
-import type { Content } from '@/schemas/message.schema'
-
 export interface CardProps<Content> {
 	threadId: string
 	message: { sender_id: string; body: Content }
