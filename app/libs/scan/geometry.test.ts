@@ -9,7 +9,8 @@ import {
 	pageSize,
 	project,
 	quadArea,
-	rectQuad
+	rectQuad,
+	skewOf
 } from './geometry'
 
 const PHOTO = { width: 3000, height: 4000 }
@@ -73,6 +74,15 @@ describe('isConvex', () => {
 
 it('measures the area of a quad', () => {
 	expect(quadArea(rectQuad({ width: 3, height: 5 }))).toBe(15)
+})
+
+it('tells a rectangle in perspective from a slanted shape', () => {
+	expect(skewOf(view({ pitch: 40, yaw: 25 }), PHOTO)).toBeCloseTo(0)
+	const slanted = mapQuad(UNIT, ({ x, y }) => ({
+		x: 1000 * (x + y),
+		y: 1000 * y
+	}))
+	expect(skewOf(slanted, PHOTO)).toBeCloseTo(Math.SQRT1_2)
 })
 
 describe('pageSize', () => {

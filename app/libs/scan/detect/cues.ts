@@ -1,7 +1,7 @@
 import type { Point } from '../geometry'
 import type { EdgePoint } from './edges'
 import { type Line, SAME_DIRECTION } from './line'
-import { BLACK_LEVEL, type Patches } from './patches'
+import { BLACK_LEVEL, type Patches, sumOf } from './patches'
 import { NEUTRAL, type Surface } from './surface'
 
 /** What one spot on a line says about the line being a side of the page. Each is at most 1. */
@@ -92,6 +92,6 @@ export function createScene(
 		}
 	}
 
-	const print = patches.all.reduce((sum, patch) => sum + patch.print, 0)
+	const print = sumOf(patches.all, 'print')
 	return { width, height, patches, print, edgeAt, cuesAt }
 }

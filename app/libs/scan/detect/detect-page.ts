@@ -37,7 +37,7 @@ export interface Detection {
 const WHOLE = rectQuad({ width: 1, height: 1 })
 /** In pixels. Anything narrower is an icon or a long screenshot, not a camera's picture. */
 const NARROWEST_PHOTO = 48
-/** The sine of half a degree. No hand holds a camera this level. */
+/** The sine of half a degree. A hand-held camera is hardly ever this level. */
 const LEVEL = 0.009
 const LINES_BETWEEN_PAUSES = 16
 

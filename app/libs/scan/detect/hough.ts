@@ -2,12 +2,14 @@ import type { Size } from '../geometry'
 import type { EdgePoint } from './edges'
 import { type Line, SAME_DIRECTION, fitLine } from './line'
 
+/** A small page on a cluttered desk is far from having the longest lines. */
 const MOST_LINES = 48
 const FEWEST_VOTES = 12
 /** Directions in half a turn. */
 const ANGLES = 120
 /** A point votes for this many directions on each side of its own. */
 const ANGLE_SPREAD = 6
+/** In pixels. A winner takes the points within this of it. */
 const BIN_WIDTH = 2
 
 const COSINES = Float64Array.from({ length: ANGLES }, (_, i) =>
@@ -17,6 +19,7 @@ const SINES = Float64Array.from({ length: ANGLES }, (_, i) =>
 	Math.sin((i * Math.PI) / ANGLES)
 )
 
+/** A row for each direction of a line's normal, and a bin in it for each distance from the origin. */
 function createBallot({ width, height }: Size) {
 	const reach = Math.hypot(width, height)
 	const rows = Array.from(
@@ -32,11 +35,8 @@ function createBallot({ width, height }: Size) {
 			)
 			for (let i = own - ANGLE_SPREAD; i <= own + ANGLE_SPREAD; i++) {
 				const angle = i % ANGLES
-				rows[angle]![
-					((x * COSINES[angle]! + y * SINES[angle]! + reach) /
-						BIN_WIDTH) |
-						0
-				]! += votes
+				const offset = x * COSINES[angle]! + y * SINES[angle]!
+				rows[angle]![((offset + reach) / BIN_WIDTH) | 0]! += votes
 			}
 		},
 		leader() {

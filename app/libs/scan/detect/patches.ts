@@ -29,9 +29,11 @@ export interface Patches {
 export const PATCH_SIZE = 4
 /** Added to a brightness before dividing by it, so that noise in the dark is not taken for contrast. */
 export const BLACK_LEVEL = 16
-/** Shares of a patch's brightness. */
-const ROUGH = 0.12
-const FAINT_INK = 0.05
+/** Ramps over a patch's unevenness and over its ink, both as shares of its brightness. */
+const SMOOTH = { none: 0.12, full: 0.04 }
+const MARKED = { none: 0.05, full: 0.1 }
+/** Print counts in full in a shadow, and not at all on a ground that is nothing like the paper. */
+const ON_PAPER = { none: 0.1, full: 0.3 }
 /** How far hue and log brightness stray over one sheet. */
 const HUE_RANGE = 0.04
 const SHADE_RANGE = 0.4
@@ -39,6 +41,12 @@ const SHADE_RANGE = 0.4
 const BLANK_SAY = 0.03
 /** People aim at their page: the say fades over this share of the photo from its middle. */
 const AIM = 0.28
+
+const ramp = (value: number, { none, full }: typeof SMOOTH) =>
+	clamp((value - none) / (full - none), 0, 1)
+
+export const sumOf = (patches: Patch[], key: keyof Patch) =>
+	patches.reduce((sum, patch) => sum + patch[key], 0)
 
 function readPatch(
 	{ light, ink, warmth, width }: Surface,
@@ -59,7 +67,7 @@ function readPatch(
 		}
 	const level = lightest + BLACK_LEVEL
 	const roughness = (lightest - darkest) / level
-	const smooth = clamp(1.5 * (1 - roughness / ROUGH), 0, 1)
+	const smooth = ramp(roughness, SMOOTH)
 	return {
 		x: left + PATCH_SIZE / 2,
 		y: top + PATCH_SIZE / 2,
@@ -67,8 +75,7 @@ function readPatch(
 		hue: (warmthSum / PATCH_SIZE ** 2 - NEUTRAL) / level,
 		ink: mark / level,
 		smooth,
-		marked:
-			smooth * clamp((mark / level - roughness) / FAINT_INK - 1, 0, 1),
+		marked: smooth * ramp(mark / level - roughness, MARKED),
 		paper: 0,
 		print: 0,
 		printToLeft: 0
@@ -128,8 +135,7 @@ export function readPatches(surface: Surface): Patches {
 		const hue = (patch.hue - paper.hue) / HUE_RANGE
 		const shade = Math.log(patch.light / paper.light) / SHADE_RANGE
 		patch.paper = 1 / (1 + hue * hue + shade * shade)
-		// Print counts in full in a shadow, and not at all on a ground that is nothing like the paper.
-		patch.print = patch.marked * clamp(5 * patch.paper - 0.5, 0, 1)
+		patch.print = patch.marked * ramp(patch.paper, ON_PAPER)
 		if (patch.x < PATCH_SIZE) printInRow = 0
 		patch.printToLeft = printInRow + patch.print / 2
 		printInRow += patch.print

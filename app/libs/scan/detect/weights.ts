@@ -2,7 +2,8 @@ import type { Cues } from './cues'
 
 /*
  * A candidate's score is the log of its odds of being the page. The weights come from a softmax
- * regression over the candidates of labelled photos, and are rounded: none is delicate.
+ * regression over the candidates of labelled photos, and are rounded.
+ * To judge a change, compare `npm run bench -- pages` on photos that played no part in it.
  */
 
 /** What a whole outline says, beyond its four sides. */
