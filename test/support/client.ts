@@ -8,9 +8,13 @@ const PATIENCE_MS = 60_000
 const running = new Set()
 
 /** The real client on one stand-in device, talking to `server.url`. */
-export async function startClient(server, { disk, platform: overrides } = {}) {
+export async function startClient(
+	server,
+	{ disk, online = true, platform: overrides } = {}
+) {
 	const device = memoryDevice(server.url, disk)
 	const network = nodeNetwork(device.platform.blobs)
+	network.wire.setOnline(online)
 	const platform = { ...device.platform, ...network.platform, ...overrides }
 
 	const client = {
