@@ -179,20 +179,21 @@ test('on a touch screen, a long press opens the menu and a swipe replies', async
 		})
 
 	await touch('touchStart', 10)
-	for (const shift of [30, 50, 90, 130]) await touch('touchMove', shift)
+	await expect(menuItem(page, 'Reply')).toBeVisible()
 	await touch('touchEnd')
-	await expect(button(page, 'Cancel reply')).toBeVisible()
+	await menuItem(page, 'Reply').tap()
 	await button(page, 'Cancel reply').tap()
-
 	await expect
 		.poll(
 			async () =>
 				(await bubble(page, 'Are the results in?').boundingBox()).y
 		)
 		.toBe(y)
+
 	await touch('touchStart', 10)
-	await expect(menuItem(page, 'Reply')).toBeVisible()
+	for (const shift of [30, 50, 90, 130]) await touch('touchMove', shift)
 	await touch('touchEnd')
+	await expect(button(page, 'Cancel reply')).toBeVisible()
 })
 
 test('a long thread opens at the first unread message, and a search jumps to its hit', async ({

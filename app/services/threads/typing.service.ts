@@ -5,9 +5,9 @@ import type { Core } from '../session/core.service'
 const TELL_EVERY_MS = 3000
 const SHOW_FOR_MS = 2 * TELL_EVERY_MS
 
-export function createTyping({ me, onClose, realtime, store }: Core) {
+export function createTyping({ onClose, realtime, store }: Core) {
 	const expiries = new Map<string, ReturnType<typeof setTimeout>>()
-	const toldAt = new Map<string, number>()
+	let told = { about: '', at: 0 }
 
 	function show(id: string, userId: string, active: boolean) {
 		const key = `${id}/${userId}`
@@ -25,17 +25,19 @@ export function createTyping({ me, onClose, realtime, store }: Core) {
 	}
 
 	realtime.on('typing', event => show(event.thread_id, event.user_id, true))
-	realtime.on('message.new', ({ message: { thread_id, sender_id } }) => {
-		if (sender_id === me.id) toldAt.delete(thread_id)
-		else show(thread_id, sender_id, false)
-	})
+	realtime.on('message.new', ({ message }) =>
+		show(message.thread_id, message.sender_id, false)
+	)
 	onClose(() => expiries.forEach(timer => clearTimeout(timer)))
 
 	return {
 		/** Call it on each keystroke. */
 		typing(threadId: string) {
-			if (Date.now() - (toldAt.get(threadId) ?? 0) < TELL_EVERY_MS) return
-			toldAt.set(threadId, Date.now())
+			// A new message ends what the others were shown, so they are told again at once.
+			const about = `${threadId}/${store.getState().threads.entities[threadId]?.last.number}`
+			if (about === told.about && Date.now() - told.at < TELL_EVERY_MS)
+				return
+			told = { about, at: Date.now() }
 			realtime.send({ type: 'typing', thread_id: threadId })
 		}
 	}

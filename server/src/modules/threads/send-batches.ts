@@ -54,7 +54,7 @@ interface Waiting extends Send {
 }
 
 /** Sends that arrive while one statement commits share the next: one round trip and one commit for them all. */
-export function createSendBatches(db: Database) {
+function createLane(db: Database) {
 	const waiting: Waiting[] = []
 	let draining = false
 
@@ -117,4 +117,10 @@ export function createSendBatches(db: Database) {
 					if (!draining) setImmediate(drain)
 					draining = true
 				})
+}
+
+/** Two lanes, so that one's answers go out while the other commits. A thread keeps to one, or they would meet at its lock. */
+export function createSendBatches(db: Database) {
+	const [even, odd] = [createLane(db), createLane(db)]
+	return (send: Send) => (send.threadId.charCodeAt(0) % 2 ? odd : even)(send)
 }

@@ -44,7 +44,6 @@ function Scroller({
 	items
 }: MessageListProps & { items: TimelineItem[] }) {
 	const list = useRef<FlashListRef<TimelineItem>>(null)
-	const [height, setHeight] = useState(0)
 	const [isAtEnd, setAtEnd] = useState(true)
 	const [inSight, setInSight] = useState<string[]>([])
 	const { target } = history
@@ -75,15 +74,10 @@ function Scroller({
 			aria-label='Conversation'
 			aria-live='off'
 			className='flex-1'
-			// FlashList places a short list by the height it measured last, so it needs one more pass.
-			onLayout={({ nativeEvent: { layout } }) =>
-				requestAnimationFrame(() => setHeight(layout.height))
-			}
 		>
 			<FlashList
 				ref={list}
 				data={items}
-				extraData={height}
 				CellRendererComponent={OrderedCell}
 				keyExtractor={item => item.key}
 				getItemType={item =>
