@@ -16,19 +16,19 @@ body {
 	position: absolute;
 	inset: 0;
 	overflow: auto;
-	scrollbar-gutter: stable;
+	scrollbar-gutter: stable both-edges;
 	scrollbar-width: thin;
 	scrollbar-color: hsl(var(--neutral) / 0.6) transparent;
 	touch-action: pan-x pan-y;
 	outline-offset: -2px;
 }
 
-/* The space below keeps the last page clear of the app's zoom bar. */
+/* The side margins take in the scrollbar. The one below clears the app's zoom bar. */
 #sheet {
 	box-sizing: border-box;
 	width: fit-content;
 	min-width: 100%;
-	padding: 16px 16px 72px;
+	padding: 16px calc(16px - (100vw - 100%) / 2) 72px;
 }
 
 #sheet .page,

@@ -95,7 +95,7 @@ export function memoryBackend() {
 		const tell = event => sleep().then(() => onText(JSON.stringify(event)))
 		const close = () => {
 			stopWatching()
-			events.off(userId, tell)
+			if (userId) events.off(userId, tell)
 			onClose(1006)
 		}
 		const stopWatching = connectivity.subscribe(up => up || close())

@@ -47,6 +47,11 @@ test('pages are drawn as they come into view, at one width, and released when fa
 	await expect(drawn(page, 'Page 20')).toHaveCount(0)
 	await expectAccessible(page)
 
+	const sheet = await drawn(page, 'Page 1').boundingBox()
+	const words = await frameOf(page).getByText('Clause 1').boundingBox()
+	expect((words.x - sheet.x) / sheet.width).toBeCloseTo(10 / 150)
+	expect(words.height / sheet.width).toBeCloseTo(16 / 150)
+
 	for (let number = 3; number <= 20; number++) {
 		await frameOf(page)
 			.locator(`[data-page-number="${number}"]`)
@@ -135,6 +140,20 @@ test('a broken PDF and a broken image say so', async ({ newUser }) => {
 		await open(ann, 'Broken', content)
 		await expect(text(ann.page, 'This file cannot be shown')).toBeVisible()
 	}
+})
+
+test('HTML and SVG get no preview, and one that poses as a PDF does not run', async ({
+	newUser
+}) => {
+	const ann = await newUser('Ann')
+	const script = '<script>console.error("It ran")</script>'
+	const svg = `<svg xmlns="http://www.w3.org/2000/svg">${script}</svg>`
+	for (const content of [`<!doctype html>${script}`, svg]) {
+		await open(ann, 'Page', content)
+		await expect(text(ann.page, 'has no preview')).toBeVisible()
+	}
+	await open(ann, 'Poser', `<!-- %PDF-1.7 -->${svg}`)
+	await expect(text(ann.page, /cannot be shown|has no preview/)).toBeVisible()
 })
 
 test('the viewer has no way to the keys, and a PDF’s links lead nowhere', async ({

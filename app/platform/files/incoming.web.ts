@@ -20,6 +20,9 @@ export function createIncomingFiles(): IncomingFiles {
 
 	function hover(target: EventTarget | null) {
 		draggedOver = target
+		// A drop on the viewer would go to its page, and the browser would open the file.
+		for (const frame of document.querySelectorAll('iframe'))
+			frame.style.pointerEvents = target ? 'none' : ''
 		hovers.emit(target !== null)
 	}
 

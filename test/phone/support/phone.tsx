@@ -6,6 +6,8 @@ import { App } from '../../../App'
 import { memoryBackend } from '../../backend/memory-backend'
 import { signUp, startClient, stopClients } from '../../support/client'
 
+// The real client changes the screens by itself, outside any `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
 afterEach(() => act(stopClients))
 
 export const sees = words => screen.findByText(words)

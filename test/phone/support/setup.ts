@@ -2,7 +2,8 @@ import { configure } from '@testing-library/react-native'
 
 import 'react-native-gesture-handler/jestSetup'
 
-configure({ asyncUtilTimeout: 60_000 })
+// On a cold cache, a lazy screen is compiled while a test waits for it.
+configure({ asyncUtilTimeout: 120_000 })
 
 // Each library's own stand-in for its native half.
 jest.mock('react-native-quick-crypto', () =>
