@@ -53,3 +53,10 @@ html {
 		pointer-events: auto;
 	}
 }
+
+/* Safari on a phone zooms the page in on a field with smaller text. */
+@supports (-webkit-touch-callout: none) {
+	:root .framed {
+		font-size: 16px;
+	}
+}

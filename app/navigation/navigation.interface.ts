@@ -9,10 +9,7 @@ import type { ScanParams } from './scan.routes'
 import type { ThreadParams } from './threads.routes'
 
 /** Every stacked screen. Parameters go into the address, so they hold only ids, never titles or text. */
-export type ScreenParams = AccountParams &
-	DocumentParams &
-	ScanParams &
-	ThreadParams
+type ScreenParams = AccountParams & DocumentParams & ScanParams & ThreadParams
 
 export type ScreenName = keyof ScreenParams
 export type TabName = 'Documents' | 'Messages'

@@ -3,6 +3,7 @@ import type {
 	NavigationState,
 	ParamListBase
 } from '@react-navigation/native'
+import { Keyboard } from 'react-native'
 
 import type { Destination, TabName } from './navigation.interface'
 import { isRailScreen } from './rail.data'
@@ -41,6 +42,7 @@ function restack(
 			}
 		}
 	})
+	Keyboard.dismiss()
 	// The tab's navigator fills in what its new state leaves out.
 	root.resetRoot({ ...state, routes } as NavigationState)
 	if (!wasShown) root.navigate(tab)

@@ -1,6 +1,14 @@
 import { befriend } from '../support/client'
 import { PHONE, expect, test } from './support/fixtures'
-import { button, field, fill, heading, signIn, tab } from './support/steps'
+import {
+	button,
+	dialog,
+	field,
+	fill,
+	heading,
+	signIn,
+	tab
+} from './support/steps'
 
 test('Back, Forward and reload follow the screens, under one tab title', async ({
 	newUser
@@ -97,4 +105,19 @@ test('the keyboard reaches nothing under the screen in front, and returns to whe
 
 	await button(page, 'Back').press('Enter')
 	await expect(button(page, 'Contacts')).toBeFocused()
+})
+
+test('the rail asks before it discards a half-filled form', async ({
+	newUser
+}) => {
+	const { page } = await newUser('Ada')
+	await page.goto('/app/documents/requests/new')
+	await fill(page, { Documents: 'Passport' })
+	await tab(page, 'Documents').click()
+	await dialog(page).press('Escape')
+	await expect(field(page, 'Documents')).toHaveValue('Passport')
+
+	await tab(page, 'Documents').click()
+	await button(dialog(page), 'Discard').click()
+	await expect(page).toHaveURL('/app/documents')
 })

@@ -16,7 +16,8 @@ export function ListHeader({
 				variant='title'
 				numberOfLines={1}
 				maxFontSizeMultiplier={1.3}
-				className='flex-1'
+				adjustsFontSizeToFit
+				className='flex-1 web:max-[359px]:text-[24px]'
 			>
 				{title}
 			</Text>

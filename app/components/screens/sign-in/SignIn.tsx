@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
@@ -38,8 +39,10 @@ export function SignIn() {
 		{ ...address, password: '' },
 		account.signIn
 	)
+	const [isTypingServer, setTypingServer] = useState(false)
 	const server = useServerCheck(
-		useWatch({ control: signIn.control, name: 'server' })
+		useWatch({ control: signIn.control, name: 'server' }),
+		isTypingServer
 	)
 	const form = { ...signIn, submit: server.leave ?? signIn.submit }
 
@@ -69,6 +72,8 @@ export function SignIn() {
 				label='Server'
 				kind='address'
 				placeholder='vault.example.org'
+				onFocus={() => setTypingServer(true)}
+				onBlur={() => setTypingServer(false)}
 				hint={server.hint}
 				trailing={server.answers && ANSWERS}
 			/>

@@ -5,7 +5,7 @@ import { serverUrlSchema } from '@/schemas/account.schema'
 import { describeError } from '@/services/api/error.api'
 
 /** What is known of the server whose address is being typed. */
-export function useServerCheck(typed: string) {
+export function useServerCheck(typed: string, isTyping: boolean) {
 	const { account, platform } = useServices()
 	const { url, openOther } = platform.homeServer
 	const origin = serverUrlSchema.safeParse(typed).data ?? ''
@@ -13,8 +13,10 @@ export function useServerCheck(typed: string) {
 		openOther && origin && origin !== url
 			? () => openOther(origin)
 			: undefined
+	// Half an address may be someone else's host, so only a finished one is called.
+	const mayCall = origin === url || (!leave && !isTyping)
 	const outcome = useSettled(
-		leave ? '' : origin,
+		mayCall ? origin : '',
 		async address => address && account.checkServer(address)
 	)
 

@@ -1,11 +1,3 @@
-/** One value out of a few. */
-export interface Choice<Value> {
-	label: string
-	options: readonly { value: Value; label: string; detail?: string }[]
-	value: Value
-	onChange: (value: Value) => void
-}
-
 /** A person or a group that can be ticked. */
 export interface PersonOption {
 	id: string

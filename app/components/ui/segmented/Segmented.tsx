@@ -2,10 +2,17 @@ import { View } from 'react-native'
 
 import { cn } from '@/utils/cn'
 
-import type { Choice } from '../picker/picker.interface'
 import { Text } from '../text/Text'
 import { Touchable } from '../touchable/Touchable'
 import { arrowKeysAmong } from '../touchable/browser-events'
+
+interface SegmentedProps<Value> {
+	label: string
+	options: readonly { value: Value; label: string }[]
+	value: Value
+	onChange: (value: Value) => void
+	className?: string
+}
 
 export function Segmented<Value>({
 	label,
@@ -13,7 +20,7 @@ export function Segmented<Value>({
 	value,
 	onChange,
 	className
-}: Choice<Value> & { className?: string }) {
+}: SegmentedProps<Value>) {
 	return (
 		<View
 			role='radiogroup'

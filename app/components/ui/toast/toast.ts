@@ -1,11 +1,12 @@
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, Dimensions } from 'react-native'
 import Toast from 'react-native-toast-message'
 
+import { WIDE_FROM } from '@/config/theme.config'
 import { describeError } from '@/services/api/error.api'
 
 export interface ToastContent {
 	message: string
-	/** Makes it a notice from someone else, which comes from the top. */
+	/** Makes it a notice from someone else, which on a phone comes from the top. */
 	detail?: string
 	action?: { label: string; onPress: () => unknown }
 	isError?: boolean
@@ -15,10 +16,11 @@ const BRIEF_MS = 4000
 const LONG_MS = 8000
 
 function show(content: ToastContent) {
+	const isNarrow = Dimensions.get('window').width < WIDE_FROM
 	AccessibilityInfo.announceForAccessibility(content.message)
 	Toast.show({
 		props: content,
-		position: content.detail ? 'top' : 'bottom',
+		position: content.detail && isNarrow ? 'top' : 'bottom',
 		visibilityTime: content.action || content.isError ? LONG_MS : BRIEF_MS
 	})
 }
