@@ -16,6 +16,8 @@ export type TimelineItem =
 
 interface Timeline {
 	userId: string
+	/** The messages are those numbered above this. */
+	after: number
 	messages: ShownMessage[]
 	notices: Notice[]
 	unread: { after: number; count: number }
@@ -36,15 +38,18 @@ const continues = (before: ShownMessage, message: ShownMessage) =>
 /** Puts days, the group's changes and the unread divider between the messages. */
 export function timelineOf({
 	userId,
+	after,
 	messages,
 	notices,
 	unread,
 	hasOlder
 }: Timeline) {
 	const items: TimelineItem[] = []
-	const waiting = [...notices]
+	const waiting = notices.filter(notice => notice.after >= after)
+	const listsFirstUnread = !hasOlder || after <= unread.after
 	const firstUnread =
 		unread.count > 0 &&
+		listsFirstUnread &&
 		messages.find(
 			({ number, sender_id }) =>
 				number > unread.after && sender_id !== userId

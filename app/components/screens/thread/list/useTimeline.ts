@@ -26,7 +26,8 @@ export function useTimeline(
 				messages,
 				unread,
 				hasOlder,
-				notices: notices.filter(notice => notice.after >= (after ?? 0))
+				notices,
+				after: after ?? 0
 			}),
 		[after, hasOlder, me.id, messages, notices, unread]
 	)
