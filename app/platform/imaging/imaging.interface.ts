@@ -16,7 +16,7 @@ export interface Webcam {
 }
 
 /** Either method rejects with `CameraDenied` without the user's permission. */
-export type Camera =
+type Camera =
 	/** The phone's own camera screen. No photo means that the user cancelled. */
 	| { kind: 'system'; take(): Promise<PickedFile[]> }
 	/** A browser's camera, which plays in `video` until it is closed or `onLost` is called. */

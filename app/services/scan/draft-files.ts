@@ -37,9 +37,8 @@ export function createDraftFiles({ crypto, platform: { blobs } }: Core) {
 			return openBlob(crypto, blobName(file.id), file, sealed)
 		},
 
-		async remove(files: DraftFile[]) {
-			for (const { id } of files) await blobs.remove(PREFIX + id)
-		},
+		remove: (files: DraftFile[]) =>
+			Promise.all(files.map(({ id }) => blobs.remove(PREFIX + id))),
 
 		async keepOnly(files: DraftFile[]) {
 			const kept = new Set(files.map(({ id }) => PREFIX + id))

@@ -37,7 +37,7 @@ export function createDrafts(core: Core, files: DraftFiles, printer: Printer) {
 		)
 		store.dispatch(forgotten({ drafts, pages: pages.map(({ id }) => id) }))
 		await core.flush()
-		await files.remove(pages.flatMap(filesOf))
+		files.remove(pages.flatMap(filesOf)).catch(core.sync.report)
 	}
 
 	return {

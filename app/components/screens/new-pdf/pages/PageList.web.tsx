@@ -21,6 +21,10 @@ interface DraggableRowProps extends PageRowProps {
 	onDrag: (drag: Drag | null) => void
 }
 
+const ROW_HEIGHT = 93
+/** Only rows this near to the scroll position are drawn. */
+const NEARBY_ROWS = 32
+
 const LOOKS = {
 	held: 'z-10 select-none drop-shadow-xl',
 	yielding: 'select-none motion-safe:transition-transform',
@@ -80,29 +84,44 @@ const DraggableRow = memo(function DraggableRow({
 /** In a browser, the phones' reorderable list takes no touch, and misses a drop exactly on a slot. */
 export function PageList({ pages, target, header, footer }: PageListProps) {
 	const [drag, setDrag] = useState<Drag | null>(null)
+	const [scrolled, setScrolled] = useState(0)
+	const isDrawn = (index: number) =>
+		Math.abs(index - scrolled) <= NEARBY_ROWS || index === drag?.from
+
 	return (
-		<ScrollView>
+		<ScrollView
+			scrollEventThrottle={100}
+			onScroll={({ nativeEvent }) =>
+				setScrolled(
+					Math.round(nativeEvent.contentOffset.y / ROW_HEIGHT)
+				)
+			}
+		>
 			<View className={COLUMN}>
 				{header}
 				<View>
-					{pages.map((page, index) => (
-						<DraggableRow
-							key={page.id}
-							page={page}
-							index={index}
-							last={index === pages.length - 1}
-							target={target}
-							shift={drag ? shiftOf(index, drag) : 0}
-							state={
-								drag
-									? drag.from === index
-										? 'held'
-										: 'yielding'
-									: 'still'
-							}
-							onDrag={setDrag}
-						/>
-					))}
+					{pages.map((page, index) =>
+						isDrawn(index) ? (
+							<DraggableRow
+								key={page.id}
+								page={page}
+								index={index}
+								last={index === pages.length - 1}
+								target={target}
+								shift={drag ? shiftOf(index, drag) : 0}
+								state={
+									drag
+										? drag.from === index
+											? 'held'
+											: 'yielding'
+										: 'still'
+								}
+								onDrag={setDrag}
+							/>
+						) : (
+							<div key={page.id} style={{ height: ROW_HEIGHT }} />
+						)
+					)}
 				</View>
 				{footer}
 			</View>
