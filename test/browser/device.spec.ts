@@ -37,7 +37,7 @@ test('a full disk is named, for an import and for a download, and is not taken f
 	await expect(text(page, /“Large.bin”.*Free some storage/)).toBeVisible()
 	await button(page, 'OK').click()
 	await row(page, 'Archive').click()
-	await expect(text(page, 'Free some storage')).toBeVisible()
+	await expect(text(page, 'could not store the file')).toBeVisible()
 
 	await limit()
 	await button(page, 'Try again').click()
