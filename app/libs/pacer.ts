@@ -1,6 +1,9 @@
+import pLimit from 'p-limit'
+
 import { nextTask } from './next-task'
 
 const SLICE_MS = 16
+const AT_ONCE = 4
 
 /** Await the result between steps of long work: it lets the screen draw now and then. */
 export function createPacer() {
@@ -10,4 +13,13 @@ export function createPacer() {
 		await nextTask()
 		since = Date.now()
 	}
+}
+
+/** Works on a few items at once, and lets the screen draw in between. */
+export function mapPaced<Item, Result>(
+	items: Item[],
+	work: (item: Item) => Promise<Result>
+) {
+	const pause = createPacer()
+	return pLimit(AT_ONCE).map(items, item => pause().then(() => work(item)))
 }

@@ -6,7 +6,7 @@ import {
 import pLimit from 'p-limit'
 
 import { isDeletion } from '@/libs/e2ee/document'
-import { createPacer } from '@/libs/pacer'
+import { mapPaced } from '@/libs/pacer'
 import { selectNextExpiry } from '@/store/documents/documents.selectors'
 import {
 	type DocumentEntry,
@@ -26,7 +26,6 @@ import { recoverFromRollback } from './rollback'
 /** A short first page puts rows on the screen early. */
 const FIRST_PAGE = 50
 const PAGE = 250
-const AT_ONCE = 8
 const CLOCK_MS = 1000
 
 const { received, ended, caughtUp, replaced } = documentsSlice.actions
@@ -44,10 +43,8 @@ export function createCatalogue(core: Core, pins: Pins, cache: FileCache) {
 		entry !== undefined && entry.state !== 'gone'
 
 	async function readAll(documents: StoredDocument[], known: Entries) {
-		const pause = createPacer()
 		await pins.meet(documents.flatMap(({ owner }) => owner ?? []))
-		return pLimit(AT_ONCE).map(documents, async stored => {
-			await pause()
+		return mapPaced(documents, async stored => {
 			const entry = await readEntry(core, pins, stored, known[stored.id])
 			if (isBehind(stored, entry, known[stored.id])) throw sync.diverged()
 			return entry
@@ -113,7 +110,7 @@ export function createCatalogue(core: Core, pins: Pins, cache: FileCache) {
 	const reload = (ids: string[]) =>
 		takeIn(async () => {
 			const news: News = { documents: [], gone: [] }
-			await pLimit(AT_ONCE).map(ids, id => lookUp(id, news))
+			await mapPaced(ids, id => lookUp(id, news))
 			return news
 		})
 

@@ -8,7 +8,7 @@ import pLimit from 'p-limit'
 
 import { type OwnDocument, sealDocument } from '@/libs/e2ee/document'
 import { type Holder, keepShares, withoutTarget } from '@/libs/e2ee/holders'
-import { createPacer } from '@/libs/pacer'
+import { mapPaced } from '@/libs/pacer'
 import { changeJob } from '@/store/documents/document-jobs'
 import { listedHolders, pinFor } from '@/store/documents/document-view'
 import {
@@ -151,12 +151,7 @@ export function createWriter(
 		edit: Edit,
 		send: (writes: DocumentWrite[]) => Promise<Reply>
 	) {
-		const pause = createPacer()
-		const prepared = []
-		for (const id of ids) {
-			prepared.push(await prepare(id, clientId, edit))
-			await pause()
-		}
+		const prepared = await mapPaced(ids, id => prepare(id, clientId, edit))
 		const reply = await send(prepared.map(({ write }) => write))
 		const unseen = prepared
 			.map(({ entry }) => entry)

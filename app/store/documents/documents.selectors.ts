@@ -4,7 +4,9 @@ import { selectRelations } from '../contacts/contacts.selectors'
 import type { RootState } from '../store'
 import { changeJob, markJob, removalJob, uploadJob } from './document-jobs'
 import { type DocumentView, type Queued, viewOf } from './document-view'
-import { goneEntry } from './documents.slice'
+import { type DocumentEntry, goneEntry } from './documents.slice'
+
+type Clock = RootState['shareClock']
 
 const nothingQueued = (): Queued => ({
 	uploads: [],
@@ -15,8 +17,21 @@ const nothingQueued = (): Queued => ({
 const NOTHING_QUEUED = nothingQueued()
 
 /** One view for each entry, so a change redraws one row. */
-const cachedView = weakMapMemoize(viewOf)
-const unstored = weakMapMemoize((id: string) => goneEntry(id))
+const storedView = weakMapMemoize(viewOf)
+const unstoredView = weakMapMemoize(
+	(queued: Queued, clock: Clock, id: string) =>
+		viewOf(goneEntry(id), queued, clock)
+)
+
+const cachedView = (
+	id: string,
+	entry: DocumentEntry | undefined,
+	queued: Queued | undefined,
+	clock: Clock
+) =>
+	entry
+		? storedView(entry, queued ?? NOTHING_QUEUED, clock)
+		: queued && unstoredView(queued, clock, id)
 
 const selectEntries = (state: RootState) => state.documents.entities
 const selectClock = (state: RootState) => state.shareClock
@@ -40,8 +55,9 @@ const selectQueued = createSelector(
 
 export const selectDocument = (state: RootState, id: string) =>
 	cachedView(
-		selectEntries(state)[id] ?? unstored(id),
-		selectQueued(state)[id] ?? NOTHING_QUEUED,
+		id,
+		selectEntries(state)[id],
+		selectQueued(state)[id],
 		selectClock(state)
 	)
 
@@ -53,20 +69,8 @@ export const selectIsKnown = (state: RootState, id: string) =>
 const selectDocuments = createSelector(
 	[selectEntries, selectQueued, selectClock],
 	(entries, queued, clock): DocumentView[] =>
-		[
-			...Object.values(entries),
-			...Object.keys(queued)
-				.filter(id => !(id in entries))
-				.map(id => unstored(id))
-		]
-			.flatMap(
-				entry =>
-					cachedView(
-						entry,
-						queued[entry.id] ?? NOTHING_QUEUED,
-						clock
-					) ?? []
-			)
+		[...new Set([...Object.keys(entries), ...Object.keys(queued)])]
+			.flatMap(id => cachedView(id, entries[id], queued[id], clock) ?? [])
 			.sort(
 				(a, b) =>
 					Number(a.updated_at < b.updated_at) -
