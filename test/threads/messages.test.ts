@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
 import { selectInbox } from '@/store/threads/inbox.selectors'
 import {
@@ -199,6 +199,18 @@ describe('a long history', () => {
 			'This message was deleted',
 			...Array(230).fill('filler')
 		])
+	})
+
+	it('reads the cache a few times for each page, however far behind a sender was', async () => {
+		const { a, b, id } = await conversation('first')
+		await b.stop()
+		a.wire.interceptEvent = () => null
+		await fill(a, id, 399)
+		const device = await signIn(server, b.login)
+		const read = vi.spyOn(device.platform.records, 'read')
+		await device.session.history.loadAll()
+		expect(threadOf(device, id).cached_after).toBe(0)
+		expect(read.mock.calls.length).toBeLessThan(15)
 	})
 
 	it('is searched whole, with progress, and the query stays on the device', async () => {

@@ -169,6 +169,7 @@ export function createHistory(
 			const left = () =>
 				ids.reduce((sum, id) => sum + uncachedIn(threads.get(id)), 0)
 			const total = left()
+			if (total > 0) onProgress?.(0)
 			await pLimit(THREADS_AT_ONCE).map(ids, async id => {
 				while (!signal?.aborted && uncachedIn(threads.get(id)) > 0) {
 					await cacheOlder(id)

@@ -1,3 +1,4 @@
+import { MESSAGE_PAGE } from '@waxfold/protocol'
 import pLimit from 'p-limit'
 
 import {
@@ -6,7 +7,7 @@ import {
 	scrubbed,
 	withEffect
 } from '@/libs/messages/entries'
-import type { Entry, Page } from '@/libs/messages/message.interface'
+import type { Entry, Message, Page } from '@/libs/messages/message.interface'
 import type { Reading } from '@/libs/messages/read-message'
 import { isEffect } from '@/schemas/message.schema'
 import { liveThreadsSlice } from '@/store/threads/live-threads.slice'
@@ -35,10 +36,37 @@ export function createMessagePages({ cache, store }: Core) {
 		(await cache.read<Page>(prefixOf(threadId) + index)) ??
 		{}
 
+	/** Of the verified messages in the cache that any of these could be a replay of. */
+	async function numbersById(threadId: string, readings: Reading[]) {
+		const prefix = prefixOf(threadId)
+		const seen = Math.min(...readings.map(reading => reading.seen))
+		const last = Math.max(...readings.map(reading => reading.number))
+		const indexes =
+			last - seen > 2 * MESSAGE_PAGE
+				? (await cache.names(prefix))
+						.map(name => Number(name.slice(prefix.length)))
+						.filter(
+							index =>
+								index >= pageOf(seen) && index <= pageOf(last)
+						)
+				: pagesBetween(seen, last - 1)
+		const pages = await Promise.all(
+			indexes.map(index => read(threadId, index))
+		)
+		return new Map(
+			pages
+				.flatMap(page => Object.values(page))
+				.flatMap(({ message }) =>
+					message?.fingerprint ? [[message.id, message.number]] : []
+				)
+		)
+	}
+
 	async function arrange({ readings, ...change }: Filing) {
 		const pins = store.getState().pins.list
 		const pages: Record<number, Page> = {}
 		const entries = new Map<number, Entry>()
+		const numbers = await numbersById(change.id, readings)
 
 		async function update(number: number, alter: (entry: Entry) => Entry) {
 			const index = pageOf(number)
@@ -49,17 +77,9 @@ export function createMessagePages({ cache, store }: Core) {
 			entries.set(number, page[number])
 		}
 
-		async function isReplay({ seen, number, message }: Reading) {
-			for (const index of pagesBetween(seen, number - 1)) {
-				const page = pages[index] ?? (await read(change.id, index))
-				for (const { message: other } of Object.values(page))
-					if (
-						other?.fingerprint &&
-						other.id === message?.id &&
-						other.number < number
-					)
-						return true
-			}
+		function isReplay({ id, number, fingerprint }: Message<unknown>) {
+			if ((numbers.get(id) ?? number) < number) return true
+			if (fingerprint) numbers.set(id, number)
 			return false
 		}
 
@@ -67,7 +87,7 @@ export function createMessagePages({ cache, store }: Core) {
 			if (!reading.message) return null
 			const { body, ...header } = reading.message
 			if (!isEffect(body))
-				return (await isReplay(reading)) ? null : { ...header, body }
+				return isReplay(reading.message) ? null : { ...header, body }
 			if (body.target.number < reading.number)
 				await update(body.target.number, entry =>
 					withEffect(entry, { ...header, body })
@@ -89,6 +109,18 @@ export function createMessagePages({ cache, store }: Core) {
 		}
 	}
 
+	/** Older pages that nothing shows stay out of memory. */
+	function refreshWindow(id: string, written: Record<number, Page>) {
+		const window = windowOf(id)
+		const firstListed = pageOf((window?.after ?? Infinity) + 1)
+		const shown = Object.entries(written).filter(
+			([index]) =>
+				Number(index) >= firstListed || window?.pages[Number(index)]
+		)
+		if (shown.length > 0)
+			store.dispatch(paged({ id, pages: Object.fromEntries(shown) }))
+	}
+
 	return {
 		read,
 
@@ -103,8 +135,7 @@ export function createMessagePages({ cache, store }: Core) {
 				)
 				if (records.length > 0)
 					await cache.write(Object.fromEntries(records))
-				for (const { id, pages } of changes)
-					if (windowOf(id)) store.dispatch(paged({ id, pages }))
+				for (const { id, pages } of changes) refreshWindow(id, pages)
 				store.dispatch(changed(changes))
 			}),
 
