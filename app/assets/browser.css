@@ -21,7 +21,9 @@ html {
 	outline: none;
 }
 
-:root ::placeholder {
+/* The build moves Tailwind's grey for placeholders on to the empty field too. */
+:root ::placeholder,
+:root :placeholder-shown {
 	color: hsl(var(--soft));
 }
 

@@ -2,7 +2,7 @@ import type { BrowserContext } from '@playwright/test'
 
 /** The browser's own notes on a refusal, a lost connection or plain HTTP, which the app handles. */
 const NETWORK_NOTE =
-	/^(Failed to load resource|WebSocket connection to|The Cross-Origin-Opener-Policy header has been ignored)/
+	/^(Failed to load resource|WebSocket connection to|An unknown error occurred when fetching the script|The Cross-Origin-Opener-Policy header has been ignored)/
 
 /** Adds to `faults` each error in the console, breach of the content policy, and request to another origin. */
 export function watch(
