@@ -41,8 +41,8 @@ export const sealedPinsSchema = z.object({
 export const newIdentitySchema = z.object({
 	...publicKeysSchema.shape,
 	...sealedSecretsSchema.shape,
-	/** The new, empty pin list, which is stored at revision 1. */
-	pins: base64Schema(1024)
+	/** The first pin list, which holds only the user. */
+	pins: base64Schema(2048)
 })
 
 /** Ed25519 over `encodeContext(['challenge', user id, challenge])`. */

@@ -11,8 +11,14 @@ export const timeSchema = z.iso.datetime()
 export const countSchema = z.int32().nonnegative()
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/)
 
+/** Set bits after the last byte. The server's decoder ignores them, and the app's throws. */
+const STRAY_BITS = /[^AQgw]==$|[^AEIMQUYcgkosw048=]=$/
+
 export const base64Schema = (maxBytes: number) =>
-	z.base64().max(4 * Math.ceil(maxBytes / 3))
+	z
+		.base64()
+		.max(4 * Math.ceil(maxBytes / 3))
+		.refine(text => !STRAY_BITS.test(text.slice(-3)), 'Invalid base64')
 
 /** Limits count code points, so most emoji count once. */
 export const textLength = (text: string) => [...text].length
@@ -58,7 +64,7 @@ export const publicKeysSchema = z.object({
 			/^-----BEGIN PUBLIC KEY-----\n[A-Za-z0-9+/=\n]+-----END PUBLIC KEY-----\n$/
 		),
 	/** Ed25519, the raw 32 bytes. */
-	signing_key: z.base64().length(44)
+	signing_key: base64Schema(32).length(44)
 })
 
 export const personSchema = publicKeysSchema.extend({

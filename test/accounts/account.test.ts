@@ -1,4 +1,4 @@
-import { routes } from '@waxfold/protocol'
+import { LIMITS, routes } from '@waxfold/protocol'
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest'
 
 import { fromUtf8 } from '@/libs/bytes'
@@ -6,6 +6,7 @@ import { createCryptoService } from '@/libs/e2ee/crypto.service'
 import { unseal } from '@/libs/e2ee/envelope'
 import { selectContacts } from '@/store/contacts/contacts.selectors'
 
+import { loginFor } from '../../dev/logins'
 import { signIn, signUp, startClient, stopClients } from '../support/client'
 import { startServer } from '../support/server'
 
@@ -35,6 +36,15 @@ function leaveFor(client, ms) {
 	pass(ms)
 	client.hands.setActive(true)
 }
+
+it('signs up with the longest name and address', async () => {
+	const login = {
+		...loginFor('𠮷'.repeat(LIMITS.nameLength)),
+		email: `${'a'.repeat(64)}@${`${'b'.repeat(58)}.`.repeat(3)}example.org`
+	}
+	const { me } = await signUp(server, login.name, { login })
+	expect(me).toMatchObject({ display_name: login.name, email: login.email })
+})
 
 describe('signing in', () => {
 	it('gives a new device the same identity, however the address is typed', async () => {

@@ -2,6 +2,8 @@ import { routes } from '@waxfold/protocol'
 import { generateKeyPairSync } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 
+import { toPem } from '@/libs/e2ee/public-identity'
+
 import { createAdmin } from '../../server/src/admin/admin.service'
 import {
 	createAccount,
@@ -77,7 +79,15 @@ test('a ticket makes one account, for its own address', async () => {
 	expect(replies.map(reply => reply.status).sort()).toEqual([200, 400])
 })
 
+const spki = generateKeyPairSync('rsa', {
+	modulusLength: 2048
+}).publicKey.export({ type: 'spki', format: 'der' })
+const lastOfModulus = spki.length - 6
+
 test.each([
+	['public_key', toPem(Buffer.concat([spki, Buffer.alloc(3)]))],
+	['public_key', toPem(spki.with(lastOfModulus, 2))],
+	['signing_key', `${'A'.repeat(42)}B=`],
 	[
 		'public_key',
 		generateKeyPairSync('rsa', { modulusLength: 1024 }).publicKey.export({

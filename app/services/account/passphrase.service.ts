@@ -9,6 +9,7 @@ import { UserError } from '@/utils/user-error'
 
 import type { Gate } from './gate.service'
 import { proveIdentity } from './identity-setup'
+import { followPassphrase } from './passphrase-sync'
 
 const TRIES = 5
 const WAIT_MS = 60_000
@@ -53,17 +54,7 @@ export function createPassphrase(gate: Gate) {
 		}
 	}
 
-	// A passphrase changed on another device opens this device's lock too.
-	gate.onOpen(({ profile, sync }) =>
-		profile.onChange(({ keys_revision }) => {
-			if (keys_revision > (device.get().sealed_secrets?.revision ?? 0))
-				sync.inBackground(
-					download().then(sealed_secrets =>
-						device.update({ sealed_secrets })
-					)
-				)
-		})
-	)
+	gate.onOpen(session => followPassphrase(gate, session))
 
 	return {
 		/** Opens a new device, or the app lock. */
@@ -101,11 +92,9 @@ export function createPassphrase(gate: Gate) {
 			])
 			const revision = (await download()).revision + 1
 			const proof = await proveIdentity(gate, secrets)
-			await gate
-				.api()
-				.call(routes.resealKeys, {
-					body: { ...sealed, revision, proof, password: passwordBody }
-				})
+			await gate.api().call(routes.resealKeys, {
+				body: { ...sealed, revision, proof, password: passwordBody }
+			})
 			await device.update({ sealed_secrets: { ...sealed, revision } })
 		}
 	}

@@ -64,7 +64,9 @@ export function createPins({
 		const { revision, list } = known()
 		if (pins.revision < revision || !followsFrom(pins.list, list))
 			throw sync.diverged()
-		if (pins.revision > revision) keep(pins)
+		// After a restored backup, another device can reach this revision with more pins.
+		if (pins.revision > revision || !followsFrom(list, pins.list))
+			keep(pins)
 	}
 
 	async function upload(revision: number, list: PinList) {
@@ -76,7 +78,9 @@ export function createPins({
 
 	const edit = (change: (list: PinList) => PinList) =>
 		inTurn(async () => {
-			if (!known().revision) await reload()
+			// A fork can have the known revision, so compare-and-set alone would overwrite it.
+			if (!known().revision || store.getState().sync.diverged)
+				await reload()
 			await untilCurrent(async () => {
 				const { revision, list } = known()
 				const next = change(list)

@@ -137,3 +137,17 @@ it('aborts a discarded item, frees what it held and forgets it', async () => {
 	expect(discard).toHaveBeenCalledExactlyOnceWith(item)
 	expect([items(), await cache.names('outbox/')]).toEqual([[], []])
 })
+
+it('drops an unlisted item for the server’s refusal, but not for a proxy’s', async () => {
+	const { add, sent, items, store } = await openOutbox({
+		unlisted: true,
+		faults: {
+			block: [new ApiError(404, '404 page not found')],
+			mute: [new ApiError(404, { code: 'not_found', message: 'Gone.' })]
+		}
+	})
+	await add('a', 'block', 'mute')
+	await expect.poll(items).toEqual([])
+	expect(sent).toEqual(['block'])
+	expect(store.getState().sync.problem).toBe('Gone.')
+})

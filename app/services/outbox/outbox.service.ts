@@ -104,6 +104,9 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 				clientId,
 				error instanceof ApiError ? error.retryAfterMs : 0
 			)
+		// Nobody could retry it, and a proxy's 404 says nothing of what the server would answer.
+		else if (sender.unlisted && error instanceof ApiError && !error.code)
+			backOff(clientId, 0)
 		else if (sender.unlisted) {
 			sync.report(error)
 			await forget(clientId)

@@ -10,7 +10,7 @@ import { OfflineError, describeError, isPassing } from '../api/error.api'
 /** One kind of server data that the device keeps a copy of. */
 export interface SyncedArea {
 	/** Fetches what changed. Throws `sync.diverged()` if the server has gone back in time. */
-	catchUp(): Promise<unknown>
+	catchUp?(): Promise<unknown>
 	/** Starts again from the server's state, and says in sentences what that undid. */
 	startAfresh?(): Promise<string[]>
 }
@@ -53,7 +53,7 @@ export function createSync(store: AppStore) {
 		retry = undefined
 		try {
 			for (const area of areas)
-				await area.catchUp().catch((error: unknown) => {
+				await area.catchUp?.().catch((error: unknown) => {
 					reportAndRetry(error)
 					if (error instanceof OfflineError) throw error
 				})

@@ -16,14 +16,16 @@ import { createOneTimeSecrets } from './one-time-secrets'
 
 const bytesOf = (base64: string) => Buffer.from(base64, 'base64')
 
+/** Node also reads keys with trailing bytes or an even modulus, which no app can use. */
 function isRsa2048(pem: string) {
 	try {
-		const { asymmetricKeyType: type, asymmetricKeyDetails: key } =
-			createPublicKey(pem)
+		const key = createPublicKey(pem)
+		const { n = '', e } = key.export({ format: 'jwk' })
 		return (
-			type === 'rsa' &&
-			key?.modulusLength === 2048 &&
-			key.publicExponent === 65_537n
+			key.asymmetricKeyDetails?.modulusLength === 2048 &&
+			e === 'AQAB' &&
+			bytesOf(n).readUInt8(255) % 2 === 1 &&
+			key.export({ type: 'spki', format: 'pem' }) === pem
 		)
 	} catch {
 		return false
