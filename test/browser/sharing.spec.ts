@@ -8,7 +8,7 @@ import {
 	documentOf,
 	shareWith
 } from '../support/documents'
-import { group } from '../support/threads'
+import { group, resetKeys, say, settle, threadOf } from '../support/threads'
 import {
 	checkbox,
 	exportWith,
@@ -198,6 +198,34 @@ test('“Shared with me” marks what is new, and follows the owner’s terms', 
 	await expect(
 		text(ann.page, 'Only you can open this document')
 	).toBeVisible()
+})
+
+test('a holder with new keys is shown with “Share again”, which waits for the fingerprint to be accepted', async ({
+	server,
+	newUser,
+	newClient
+}) => {
+	const [{ page, client }, old] = await Promise.all([
+		newUser('Ann'),
+		newClient('Bob')
+	])
+	await befriend(client, old)
+	const id = await storePdf(client, 'Lease')
+	const threadId = await shareWith(client, old, [id])
+	const bob = await resetKeys(server, old)
+	await say(bob, threadId, 'I lost my passphrase')
+
+	await row(page, 'Lease').press('Enter')
+	await button(page, 'Share again').press('Enter')
+	await expect(checkbox(page, 'Bob')).toContainText('Fingerprint changed')
+	await button(page, 'Send').press('Enter')
+	await expect(row(page, 'Bob')).toContainText('Accept the new fingerprint')
+	await settle(client, bob)
+	expect(documentOf(bob, id).problem).toBe('before_reset')
+
+	await client.session.threads.acceptKeys(threadOf(client, threadId))
+	await expect(button(page, 'Share again')).toBeHidden()
+	await expect.poll(() => documentOf(bob, id).title).toBe('Lease')
 })
 
 test('an open preview closes at the end date, also offline', async ({

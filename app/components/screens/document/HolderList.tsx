@@ -56,13 +56,17 @@ function QueuedShareRow({
 	item: OutboxItem<QueuedShare>
 }) {
 	const { show } = useAppNavigation()
-	const title = useAppSelector(
-		state => selectThread(state, payload.thread_id)?.title ?? 'Conversation'
+	const thread = useAppSelector(state =>
+		selectThread(state, payload.thread_id)
 	)
+	const title = thread?.title ?? 'Conversation'
+	const wait = thread?.changedKeys.length
+		? 'Accept the new fingerprint'
+		: 'Waiting to send'
 	return (
 		<ListRow
 			title={title}
-			subtitle={error ? 'Not sent' : 'Waiting to send'}
+			subtitle={error ? 'Not sent' : wait}
 			subtitleTone={error ? 'danger' : 'soft'}
 			leading={<Avatar name={title} size={32} />}
 			chevron
