@@ -163,6 +163,10 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 			return items
 		},
 
+		/** Makes an item wait for the user's Retry. */
+		fail: (clientId: string, error: string) =>
+			ledger.change(clientId, { state: 'failed', error }),
+
 		async retry(clientId: string) {
 			failures.delete(clientId)
 			await ledger.change(clientId, {
