@@ -20,7 +20,10 @@ import {
 	quartersOf
 } from '../support/pictures'
 
-/** The mean difference per channel, out of 255, between a phone's JPEG and a browser's. */
+/**
+ * The mean difference per channel, out of 255, between a phone's JPEG and a browser's. A browser
+ * flattens in tiles, which costs about 2 on a page of small text. Half a pixel's shift would cost 11.
+ */
 const TOLERANCE = 3
 
 const rooms = {}
