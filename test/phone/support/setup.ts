@@ -55,3 +55,5 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 	}
 	return { __esModule: true, default: Modal }
 })
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
