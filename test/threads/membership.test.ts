@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { noticesOf } from '@/libs/messages/notices'
 import { selectInbox } from '@/store/threads/inbox.selectors'
 
-import { signIn } from '../support/client'
+import { signIn, signUp } from '../support/client'
 import { forgeEpoch, inventPerson, plantKeys } from '../support/forgery'
 import { setStage } from '../support/stage'
 import {
@@ -317,4 +317,38 @@ it('stops at a restored backup, then names the removal that came undone', async 
 		{ body: { text: 'in the backup' } },
 		{ body: { text: 'not for C' }, queued: { state: 'failed' } }
 	])
+})
+
+describe('accepting the past key of someone who has left', () => {
+	it('keeps the key that followed it', async () => {
+		const [ann, first, cy] = await people('Ann', 'Bob', 'Cy')
+		await ann.session.contacts.find(first.me.email)
+		const second = await resetKeys(server, first)
+		const id = await group(second, [ann, cy])
+		await second.session.threads.leave(id)
+		await second.drained()
+		const third = await resetKeys(server, second)
+		await settle(ann)
+		await ann.session.pins.accept(third.me)
+
+		await ann.session.threads.acceptKeys(threadOf(ann, id))
+		expect(threadOf(ann, id).changedKeys).toEqual([])
+		expect(ann.session.pins.trustOf(third.me)).toBe('accepted')
+	})
+
+	it('keeps the account that now has its address', async () => {
+		const [ann, old, cy] = await people('Ann', 'Bob', 'Cy')
+		ann.wire.intercept = (request, next) =>
+			request.path.startsWith('/threads') ? { status: 500 } : next()
+		const id = await group(old, [ann, cy])
+		await old.account.deleteAccount(old.login.password)
+		const bob = await signUp(server, 'Bob', { login: old.login })
+		await ann.session.contacts.find(bob.me.email)
+		ann.wire.intercept = null
+		await settle(ann)
+
+		await ann.session.threads.acceptKeys(threadOf(ann, id))
+		expect(threadOf(ann, id).changedKeys).toEqual([])
+		expect(ann.session.pins.trustOf(bob.me)).toBe('accepted')
+	})
 })

@@ -6,6 +6,8 @@ import {
 	personSchema
 } from '@waxfold/protocol'
 
+import { groupNameSchema } from '@/schemas/message.schema'
+
 import {
 	fromBase64,
 	fromUtf8,
@@ -112,7 +114,10 @@ async function unlock(
 			contextOf('thread-name', record),
 			fromBase64(record.name)
 		)
-		return { key: toBase64(key), name: fromUtf8(name) }
+		return {
+			key: toBase64(key),
+			name: groupNameSchema.catch('').parse(fromUtf8(name))
+		}
 	} catch (error) {
 		// The signer wrapped it badly, which no one else can tell. The reader's next epoch mends it.
 		if (error instanceof IntegrityError) return locked

@@ -13,8 +13,8 @@ export interface Absence {
 		/** Signed by a key that the user has yet to accept. */
 		| 'unaccepted'
 		| 'unknown'
-	/** A body from a later release, kept for it to read. */
-	original?: unknown
+	/** The JSON of a body from a later release, kept for it to read. */
+	original?: string
 }
 
 export type Content = Exclude<Body, EffectBody> | Absence

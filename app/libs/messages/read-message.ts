@@ -4,7 +4,7 @@ import { type Body, bodySchema } from '@/schemas/message.schema'
 
 import type { CryptoService } from '../e2ee/crypto.service'
 import { type Epoch, epochAt, lists } from '../e2ee/epoch'
-import { IntegrityError } from '../e2ee/integrity'
+import { IntegrityError, checked } from '../e2ee/integrity'
 import { openMessage } from '../e2ee/message'
 import type { KeyedPerson } from '../e2ee/trust'
 import { absent, messageIdOf } from './entries'
@@ -18,13 +18,14 @@ export interface Reading {
 	message: Message<Body | Absence> | null
 }
 
-function parseBody(original: { type: string }) {
+async function parseBody(body: { type: string }) {
 	const isKnown = bodySchema.options.some(
-		option => option.shape.type.value === original.type
+		option => option.shape.type.value === body.type
 	)
-	return isKnown
-		? (bodySchema.safeParse(original).data ?? absent('damaged'))
-		: { ...absent('unknown'), original }
+	if (isKnown) return bodySchema.safeParse(body).data ?? absent('damaged')
+	// As text, because no schema limits its depth, and saving the store recurses.
+	const original = await checked('message', async () => JSON.stringify(body))
+	return { ...absent('unknown'), original }
 }
 
 /** What the device keeps of a stored message. Bad bytes never throw, so one cannot stop a thread. */
@@ -72,7 +73,7 @@ export async function readMessage(
 		return {
 			number,
 			seen,
-			message: { ...header, fingerprint, body: parseBody(body) }
+			message: { ...header, fingerprint, body: await parseBody(body) }
 		}
 	} catch (error) {
 		if (error instanceof IntegrityError) return unopened('damaged')

@@ -10,6 +10,7 @@ import { UserError } from '@/utils/user-error'
 
 import { hasCode } from '../api/error.api'
 import { untilCurrent } from '../api/revision.api'
+import type { Contacts } from '../contacts/contacts.service'
 import type { Pins } from '../contacts/pins.service'
 import { OnHold } from '../outbox/outbox.interface'
 import type { Core } from '../session/core.service'
@@ -26,6 +27,7 @@ export const whileStale = (attempt: () => Promise<void>) =>
 export function createEpochs(
 	{ api, crypto, identity, me, store }: Core,
 	pins: Pins,
+	contacts: Contacts,
 	threads: ThreadSync,
 	intake: ThreadIntake
 ) {
@@ -135,9 +137,17 @@ export function createEpochs(
 		},
 
 		/** The user's decision to trust the changed keys that a thread's warning showed. */
-		acceptKeys({ changedKeys, chain }: ThreadView) {
+		async acceptKeys({ changedKeys, chain, members }: ThreadView) {
+			const departed = await Promise.all(
+				absentFrom(members, changedKeys).map(({ email }) =>
+					contacts.find(email)
+				)
+			)
 			// Accepting a key from the past must not retire the one that has followed it.
-			const successors = (chain.at(-1)?.members ?? []).filter(
+			const successors = [
+				...(chain.at(-1)?.members ?? []),
+				...departed.filter(person => person !== null)
+			].filter(
 				member =>
 					member.id !== me.id && pins.trustOf(member) === 'accepted'
 			)

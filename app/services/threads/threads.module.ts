@@ -25,7 +25,7 @@ export function createThreadServices(
 	const pages = createMessagePages(core)
 	const intake = createThreadIntake(core, pins, pages)
 	const threads = createThreadSync(core, intake, pages)
-	const epochs = createEpochs(core, pins, threads, intake)
+	const epochs = createEpochs(core, pins, contacts, threads, intake)
 	const membership = createMembership(core, threads, epochs, pages)
 	const history = createHistory(core, threads, intake, pages)
 
