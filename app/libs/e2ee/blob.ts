@@ -28,7 +28,7 @@ import { IntegrityError, checked } from './integrity'
 
 const HASH_BYTES = 32
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
-/** Chunks that are read at once, and handed to the ciphers together. */
+/** Chunks that are read at once. The ciphers take one at a time, while it is in the CPU's cache. */
 const BATCH = 8
 
 /** All that is needed to open one blob. */
@@ -91,17 +91,13 @@ async function chunking(
 					Math.min(BATCH * step, source.size - offset)
 				)
 					throw new Error('the file changed while it was being read')
-				yield* await Promise.all(
-					Array.from(
-						{ length: Math.min(BATCH, count - first) },
-						(_, at) =>
-							work(
-								bytes.subarray(at * step, (at + 1) * step),
-								first + at
-							)
+				for (let at = 0; at < Math.min(BATCH, count - first); at++) {
+					yield await work(
+						bytes.subarray(at * step, (at + 1) * step),
+						first + at
 					)
-				)
-				await pause()
+					await pause()
+				}
 			}
 		}
 	}

@@ -1,5 +1,5 @@
 import { continues, strongest } from '@/libs/e2ee/holders'
-import { uploadJob } from '@/store/documents/document-jobs'
+import { changeJob, uploadJob } from '@/store/documents/document-jobs'
 import { listedHolders } from '@/store/documents/document-view'
 import {
 	type DocumentEntry,
@@ -43,6 +43,27 @@ function undoneAccess(
 			? `${nameOf(id)} can download ${title} again.`
 			: []
 	})
+}
+
+/** New content was meant for the holders of the time, and a revoked one may be back. */
+async function holdQueued({ outbox, store }: Core, id: string) {
+	const state = store.getState()
+	const queued = [
+		...uploadJob
+			.select(state)
+			.filter(({ payload }) => payload.document_id === id),
+		...changeJob
+			.select(state)
+			.filter(
+				({ payload: { change, document_ids } }) =>
+					change.type === 'rename' && document_ids.includes(id)
+			)
+	]
+	for (const { client_id } of queued)
+		await outbox.fail(
+			client_id,
+			'The server has an older state of this document. Check who it is shared with, then retry.'
+		)
 }
 
 /** Queues the versions that only this device still has. Each waits for the user's Retry. */
@@ -108,6 +129,7 @@ export async function recoverFromRollback(
 		if (!manifest || hasMovedOn(seen, found)) continue
 		const title = `“${manifest.title}”`
 		if (seen.own) {
+			await holdQueued(core, seen.id)
 			if (seen.state === 'gone')
 				undone.push(`${title}, which you deleted, is back.`)
 			undone.push(
