@@ -66,10 +66,7 @@ export function createMembership(
 				.catch((error: unknown) => {
 					if (!hasCode(error, 'not_member', 'not_found')) throw error
 				})
-			await threads.inTurn(() =>
-				threads.change(id, { ended: true, unread: 0 })
-			)
-			outbox.wake()
+			await threads.inTurn(threads.end, id)
 		}
 	})
 

@@ -23,7 +23,7 @@ export const unverifiable = () =>
 
 /** Verifies what the server says of threads, and keeps what holds. */
 export function createThreadIntake(
-	{ crypto, identity, me, store, sync }: Core,
+	{ crypto, identity, me, outbox, store, sync }: Core,
 	pins: Pins,
 	pages: MessagePages
 ) {
@@ -52,7 +52,13 @@ export function createThreadIntake(
 		const newlyUnread = filings.filter(
 			({ id, fields }) => (fields?.unread ?? 0) > (known(id)?.unread ?? 0)
 		)
+		const membersChanged = filings.some(
+			({ id, chain, fields }) =>
+				chain ?? (fields?.left && fields.left !== known(id)?.left)
+		)
 		await pages.file(filings)
+		// The member whose changed key held the user's messages may be gone.
+		if (membersChanged) outbox.wake()
 		if (!store.getState().sync.settled) return
 		for (const thread of newlyUnread.map(({ id }) => known(id)))
 			if (thread && !thread.muted && !thread.blocked) alerts.emit(thread)

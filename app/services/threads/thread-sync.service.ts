@@ -16,11 +16,9 @@ import type { MessagePages } from './message-pages'
 import type { ThreadIntake } from './thread-intake'
 import { positionOf, undoneIn } from './thread-updates'
 
-const ENDED = { ended: true, unread: 0 }
-
 /** Keeps the device's threads level with the server's. */
 export function createThreadSync(
-	{ api, realtime, store, sync }: Core,
+	{ api, outbox, realtime, store, sync }: Core,
 	intake: ThreadIntake,
 	pages: MessagePages
 ) {
@@ -31,6 +29,12 @@ export function createThreadSync(
 		selectThreads(store.getState()).filter(({ chain }) => chain.length > 0)
 	const change = (id: string, fields: Partial<Thread>) =>
 		void store.dispatch(threadsSlice.actions.changed([{ id, fields }]))
+
+	/** The user is out of the group, so whatever waits for it can now fail visibly. */
+	function end(id: string) {
+		change(id, { ended: true, unread: 0 })
+		outbox.wake()
+	}
 
 	async function fetchAll(known: ThreadView[]) {
 		const positions = known.map(thread => positionOf(thread.id, thread))
@@ -47,7 +51,7 @@ export function createThreadSync(
 		await intake.takeUpdates(threads)
 		for (const thread of known) {
 			if (thread.ended || isListed(thread)) continue
-			if (ended.includes(thread.id)) change(thread.id, ENDED)
+			if (ended.includes(thread.id)) end(thread.id)
 			else throw sync.diverged()
 		}
 	}
@@ -63,7 +67,7 @@ export function createThreadSync(
 			])
 		} catch (error) {
 			if (!hasCode(error, 'not_member', 'not_found')) throw error
-			if (epoch > 0 && error.code === 'not_member') change(id, ENDED)
+			if (epoch > 0 && error.code === 'not_member') end(id)
 			else if (epoch > 0 && !find(id)?.ended) sync.diverged()
 		}
 		if (store.getState().sync.diverged) throw new DivergedError()
@@ -81,10 +85,8 @@ export function createThreadSync(
 		for (const { id, kind, chain } of before.filter(
 			thread => !isListed(thread)
 		))
-			change(
-				id,
-				kind === 'group' ? ENDED : { kind, planned: chain.at(-1) }
-			)
+			if (kind === 'group') end(id)
+			else change(id, { kind, planned: chain.at(-1) })
 		await intake.takeUpdates(threads)
 		const unconfirmed = store
 			.getState()
@@ -119,6 +121,7 @@ export function createThreadSync(
 		inTurn,
 		find,
 		change,
+		end,
 		take,
 		reload: (id: string) => inTurn(reload, id),
 

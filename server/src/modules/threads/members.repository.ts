@@ -7,7 +7,7 @@ import { users } from '../accounts/accounts.tables'
 import { blocks, contacts } from '../contacts/contacts.tables'
 import { threadMembers as members, threads } from './threads.tables'
 
-export const isMember = (threadId: string, userId: string) =>
+const isMember = (threadId: string, userId: string) =>
 	and(eq(members.thread_id, threadId), eq(members.user_id, userId))
 
 /** A member's inviter, for as long as the thread is a request. */

@@ -10,7 +10,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { GestureResponderEvent } from 'react-native'
 
 import type { MenuData } from '@/components/ui/menu/menu.interface'
-import { ignoreRelease } from '@/components/ui/touchable/ignore-release'
 import { useMenu } from '@/hooks/useMenu'
 import { useOverlay } from '@/hooks/useOverlay'
 import { useSession } from '@/hooks/useSession'
@@ -110,8 +109,6 @@ export function useMessageMenu(message: ShownMessage, canWrite: boolean) {
 		]
 	}
 
-	return (event?: GestureResponderEvent) => {
-		if (event) ignoreRelease(event)
+	return (event?: GestureResponderEvent) =>
 		openMenu(queued ? unsent : sent, event)
-	}
 }
