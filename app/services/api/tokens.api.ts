@@ -46,5 +46,3 @@ export function createTokenKeeper(
 		}
 	}
 }
-
-export type TokenKeeper = ReturnType<typeof createTokenKeeper>

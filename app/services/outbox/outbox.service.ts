@@ -203,5 +203,3 @@ export function createOutbox(ledger: Ledger, store: AppStore, sync: Sync) {
 		}
 	}
 }
-
-export type Outbox = ReturnType<typeof createOutbox>

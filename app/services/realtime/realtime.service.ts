@@ -128,5 +128,3 @@ export function createRealtime(
 		}
 	}
 }
-
-export type Realtime = ReturnType<typeof createRealtime>

@@ -1,5 +1,6 @@
 import {
 	type PayloadAction,
+	Tuple,
 	configureStore,
 	createSlice
 } from '@reduxjs/toolkit'
@@ -53,6 +54,10 @@ export const gateSlice = createSlice({
 })
 
 export const createGateStore = () =>
-	configureStore({ reducer: gateSlice.reducer, devTools: false })
+	configureStore({
+		reducer: gateSlice.reducer,
+		devTools: false,
+		middleware: () => new Tuple()
+	})
 
 export type GateStore = ReturnType<typeof createGateStore>
