@@ -75,6 +75,7 @@ export function fieldsOf(
 		muted: update.muted,
 		invited_by: update.invited_by,
 		left: steady(known?.left, left),
+		...(update.epochs.length > 0 && { offered: [] }),
 		read: steady(known?.read, read),
 		unread: serverLags
 			? (known?.unread ?? 0) + countUnread(userId, update.messages)

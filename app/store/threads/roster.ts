@@ -42,9 +42,10 @@ export function rosterOf(
 	const present = (chain.at(-1)?.members ?? planned?.members ?? [])
 		.filter(({ id }) => !left.includes(id))
 		.flatMap(member => asPinned(circle, member))
-	const removed = present
-		.map(({ id }) => id)
-		.filter(id => present[0] === me && queuedRemovals.includes(id))
+	// The server reports as gone whomever a stale record of ours removed.
+	const removed = [...present.map(({ id }) => id), ...left].filter(
+		id => present[0] === me && queuedRemovals.includes(id)
+	)
 	const members = present.filter(({ id }) => !removed.includes(id))
 
 	const reported = [
@@ -55,7 +56,10 @@ export function rosterOf(
 		person =>
 			person.id !== me.id &&
 			members.some(({ id }) => id === person.id) &&
-			trustOf(pins, person) === 'changed'
+			// The server refuses any key but the one that it offers, even if that is a retired one.
+			(offered.includes(person)
+				? trustOf(pins, person) !== 'accepted'
+				: trustOf(pins, person) === 'changed')
 	)
 	return {
 		members,

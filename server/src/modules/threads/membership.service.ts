@@ -159,6 +159,18 @@ export function createMembership(services: Services) {
 			)
 		},
 
+		/** Carries out the removals of a stale record, or a member could stay in by always writing first. */
+		async removeAhead(
+			tx: Transaction,
+			{ thread_id: id, signer_id, removed }: SignedEpoch
+		) {
+			const thread = await lockThread(tx, id)
+			if (thread?.kind !== 'group' || thread.owner_id !== signer_id)
+				return
+			for (const userId of await memberIdsOf(tx, id))
+				if (removed.includes(userId)) await depart(tx, id, userId)
+		},
+
 		async leave(tx: Transaction, threadId: string, userId: string) {
 			const thread = await lockThread(tx, threadId)
 			await requireMember(tx, threadId, userId)

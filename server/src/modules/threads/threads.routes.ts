@@ -78,7 +78,17 @@ export function serveThreads(
 		if (epoch.thread_id !== params.id)
 			throw invalidRecord('it belongs to another thread')
 		if (epoch.number === 1) await limits.take(NEW_THREADS, caller.userId)
-		return transact(db, tx => membership.addEpoch(tx, epoch))
+		try {
+			await transact(db, tx => membership.addEpoch(tx, epoch))
+		} catch (error) {
+			if (
+				epoch.removed.length > 0 &&
+				error instanceof Refusal &&
+				error.code === 'stale'
+			)
+				await transact(db, tx => membership.removeAhead(tx, epoch))
+			throw error
+		}
 	})
 
 	serve(app, routes.leaveThread, ({ params, caller }) =>
