@@ -13,7 +13,7 @@ export interface TransferRequest {
 	onProgress?: (fraction: number) => void
 }
 
-export interface TransferReply {
+interface TransferReply {
 	status: number
 	/** Empty after a download, and where the system does not hand an error's body over. */
 	body: string
@@ -30,7 +30,7 @@ export interface BlobTransfer {
 	download(name: string, request: TransferRequest): Promise<TransferReply>
 }
 
-export interface SocketHandlers {
+interface SocketHandlers {
 	onOpen(): void
 	onText(text: string): void
 	/** Called once, also when the socket never opened. */
