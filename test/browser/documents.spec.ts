@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate'
 import { writeFile } from 'node:fs/promises'
 import { PDFDocument } from 'pdf-lib'
 
-import { blobKeysOf, noise } from '../support/documents'
+import { blobKeysOf, noise, storeDocument } from '../support/documents'
 import {
 	checkbox,
 	exportWith,
@@ -198,4 +198,22 @@ test('a dropped file waits offline, and a refused upload is kept for Retry', asy
 		name: 'Accounts.xlsx',
 		bytes: Buffer.from(bytes)
 	})
+})
+
+test('a large file comes out whole when a worker hashes it', async ({
+	newUser
+}) => {
+	const { page, client } = await newUser('Ann')
+	const bytes = noise(5_000_000)
+	await storeDocument(client, 'Archive', bytes)
+	const [worker] = await Promise.all([
+		page.waitForEvent('worker'),
+		row(page, 'Archive').click()
+	])
+	await expect
+		.poll(() => worker.evaluate('self.onmessage !== null'))
+		.toBe(true)
+	expect((await exportWith(button(page, 'Export'))).bytes.equals(bytes)).toBe(
+		true
+	)
 })

@@ -24,11 +24,11 @@ import {
 	KEY_BYTES,
 	TAG_BYTES
 } from './crypto.service'
+import { hashAside } from './hash-aside'
 import { IntegrityError, checked } from './integrity'
 
-const HASH_BYTES = 32
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
-/** Chunks that are read at once. The ciphers take one at a time, while it is in the CPU's cache. */
+/** Chunks that are read at once. */
 const BATCH = 8
 
 /** All that is needed to open one blob. */
@@ -48,7 +48,10 @@ export interface BlobName {
 	versionId: string
 }
 
-/** What sealing and opening share: each chunk's IV and context, and the running hash. */
+const hashOf = async (crypto: CryptoService, hashes: Bytes[]) =>
+	toHex(await crypto.sha256(joinBytes(hashes)))
+
+/** What sealing and opening share: the key, and each chunk's IV and context. */
 async function chunking(
 	crypto: CryptoService,
 	{ part, documentId, versionId }: BlobName,
@@ -56,7 +59,6 @@ async function chunking(
 ) {
 	const count = chunkCount(ref.size)
 	const iv = fromBase64(ref.iv)
-	const hashes = new Uint8Array(count * HASH_BYTES)
 	const context: Context = [part, documentId, versionId]
 	const more = encodeContext([...context, 'more'])
 	const last = encodeContext([...context, 'last'])
@@ -73,10 +75,6 @@ async function chunking(
 			view.setUint32(IV_BYTES - 4, view.getUint32(IV_BYTES - 4) ^ index)
 			return own
 		},
-
-		hashChunk: async (index: number, plain: Bytes) =>
-			hashes.set(await crypto.sha256(plain), index * HASH_BYTES),
-		hash: async () => toHex(await crypto.sha256(hashes)),
 
 		async *map<T>(
 			source: ByteSource,
@@ -116,21 +114,23 @@ export async function sealBlob(
 		size: file.size
 	}
 	const blob = await chunking(crypto, name, ref)
+	const hashes: Bytes[] = []
 	await store(
 		blob.map(file, CHUNK_BYTES, async (plain, index) => {
-			const [sealed] = await Promise.all([
+			const [sealed, hash] = await Promise.all([
 				crypto.aesEncrypt(
 					blob.key,
 					blob.ivOf(index),
 					blob.contextOf(index),
 					plain
 				),
-				blob.hashChunk(index, plain)
+				crypto.sha256(plain)
 			])
+			hashes.push(hash)
 			return sealed
 		})
 	)
-	return { ...ref, hash: await blob.hash() }
+	return { ...ref, hash: await hashOf(crypto, hashes) }
 }
 
 /**
@@ -146,27 +146,23 @@ export async function openChunks(
 	if (sealed.size !== sealedSize(ref.size))
 		throw new IntegrityError('The blob has the wrong size')
 	const blob = await chunking(crypto, name, ref)
-	const opened = blob.map(
-		sealed,
-		SEALED_CHUNK_BYTES,
-		async (chunk, index) => {
-			const plain = await checked(name.part, () =>
-				crypto.aesDecrypt(
-					blob.key,
-					blob.ivOf(index),
-					blob.contextOf(index),
-					chunk
-				)
+	const opened = blob.map(sealed, SEALED_CHUNK_BYTES, (chunk, index) =>
+		checked(name.part, () =>
+			crypto.aesDecrypt(
+				blob.key,
+				blob.ivOf(index),
+				blob.contextOf(index),
+				chunk
 			)
-			await blob.hashChunk(index, plain)
-			return plain
-		}
+		)
 	)
-	const chunks: Bytes[] = []
-	for await (const plain of opened) chunks.push(plain)
-	if ((await blob.hash()) !== ref.hash)
+	const hashing = []
+	for await (const plain of opened) hashing.push(hashAside(crypto, plain))
+	const hashed = await Promise.all(hashing)
+	const hashes = hashed.map(({ hash }) => hash)
+	if ((await hashOf(crypto, hashes)) !== ref.hash)
 		throw new IntegrityError('The blob has the wrong hash')
-	return chunks
+	return hashed.map(({ chunk }) => chunk)
 }
 
 export const openBlob = (...blob: Parameters<typeof openChunks>) =>
