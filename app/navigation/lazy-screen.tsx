@@ -25,17 +25,20 @@ export function lazyScreen<Props extends object>(
 			if (!state) fetchScreen().then(setState, () => setState('failed'))
 		}, [state])
 
-		if (state === 'failed')
-			return (
-				<>
-					<Header title='Waxfold' />
+		if (state && state !== 'failed') return <state.Screen {...props} />
+		return (
+			<>
+				<Header title={state && 'Waxfold'} />
+				{state ? (
 					<ErrorState
 						title='This screen did not load'
 						message='Check your connection and try again, or reload the page.'
 						onRetry={() => setState(undefined)}
 					/>
-				</>
-			)
-		return state ? <state.Screen {...props} /> : <LoadingState />
+				) : (
+					<LoadingState />
+				)}
+			</>
+		)
 	}
 }

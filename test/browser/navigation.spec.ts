@@ -1,4 +1,5 @@
 import { befriend } from '../support/client'
+import { row, storePdf } from './support/documents'
 import { PHONE, expect, test } from './support/fixtures'
 import {
 	button,
@@ -41,6 +42,26 @@ test('Back, Forward and reload follow the screens, under one tab title', async (
 	await expectAt('Contacts')
 	await page.goBack()
 	await expectAt('Messages')
+})
+
+test('Back returns to the row that was open before, and then to the list', async ({
+	newUser
+}) => {
+	const { page, client } = await newUser('Ada')
+	for (const title of ['Lease', 'Will']) {
+		await storePdf(client, title)
+		await row(page, title).click()
+		await heading(page, title).waitFor()
+	}
+	await tab(page, 'Messages').click()
+	await tab(page, 'Documents').click()
+
+	for (const title of ['Messages', 'Will', 'Lease']) {
+		await page.goBack()
+		await expect(heading(page, title)).toBeVisible()
+	}
+	await page.goBack()
+	await expect(page).toHaveURL('/app/documents')
 })
 
 test('a deep link outlasts signing in, and an unknown one leads to a list', async ({

@@ -12,7 +12,8 @@ import { OutermostContext } from '@/navigation/navigation.context'
 import { cn } from '@/utils/cn'
 
 interface HeaderProps {
-	title: string
+	/** Missing while the screen loads. */
+	title: string | undefined
 	/** Follows the title, as the verified mark does. */
 	mark?: ReactNode
 	subtitle?: ReactNode
@@ -61,8 +62,7 @@ export function Header({
 			<View className='flex-1 pr-2'>
 				<View className='flex-row items-center gap-1'>
 					<Text
-						role='heading'
-						aria-level={1}
+						{...(title && { role: 'heading', 'aria-level': 1 })}
 						variant='heading'
 						numberOfLines={1}
 						className='shrink'

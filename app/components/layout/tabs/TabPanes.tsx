@@ -1,10 +1,14 @@
 import { type Route, useIsFocused } from '@react-navigation/native'
-import { type PropsWithChildren, memo } from 'react'
+import { type PropsWithChildren, memo, useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useIsWide } from '@/hooks/useIsWide'
-import { DetailContext, ListTabContext } from '@/navigation/navigation.context'
+import {
+	DetailContext,
+	HideTabsContext,
+	ListTabContext
+} from '@/navigation/navigation.context'
 import type { TabData } from '@/navigation/navigation.interface'
 import { ROUTES } from '@/navigation/routes.data'
 
@@ -41,6 +45,8 @@ export function TabPanes({
 }: PropsWithChildren<TabPanesProps>) {
 	const isWide = useIsWide()
 	const { bottom } = useSafeAreaInsets()
+	const [tabsHidden, hideTabs] = useState(false)
+	const showsTabs = !isWide && !tabsHidden
 	const showsStack = isWide || stacked.length > 0
 	const isSplit =
 		isWide && !stacked.some(route => ROUTES[route.name]?.coversList)
@@ -55,14 +61,16 @@ export function TabPanes({
 						? 'w-[35%] min-w-[300px] max-w-[360px] border-r'
 						: 'flex-1'
 				)}
-				style={{ paddingBottom: isWide ? bottom : 0 }}
+				style={{ paddingBottom: showsTabs ? 0 : bottom }}
 			>
 				<View className='flex-1'>
 					<DetailContext value={isWide ? stacked[0] : undefined}>
-						<TabList tab={tab} />
+						<HideTabsContext value={hideTabs}>
+							<TabList tab={tab} />
+						</HideTabsContext>
 					</DetailContext>
 				</View>
-				{!isWide && <BottomBar current={tab.name} />}
+				{showsTabs && <BottomBar current={tab.name} />}
 			</Pane>
 			<Pane
 				shown={showsStack}

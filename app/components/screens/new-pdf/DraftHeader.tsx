@@ -13,7 +13,8 @@ import { useSession } from '@/hooks/useSession'
 
 import { type PdfTarget, draftKey } from '@/services/scan/draft-key'
 import { selectDocument } from '@/store/documents/documents.selectors'
-import { selectDraft } from '@/store/scan/scan.selectors'
+import { selectDraft, selectDraftPages } from '@/store/scan/scan.selectors'
+import { plural } from '@/utils/format'
 
 function DraftState() {
 	const { flush } = useSession()
@@ -56,6 +57,17 @@ export function DraftHeader({ target }: { target: PdfTarget }) {
 			target.documentId && selectDocument(state, target.documentId)?.title
 	)
 
+	const unchecked = useAppSelector(
+		state =>
+			selectDraftPages(state, draft).filter(page => page.scan?.unchecked)
+				.length
+	)
+	const summary = [
+		page_ids.length > 0 && plural(page_ids.length, 'page'),
+		unchecked > 0 && `${unchecked} to check`,
+		versionOf
+	]
+
 	async function discard() {
 		const question = {
 			title: 'Discard this draft?',
@@ -85,7 +97,7 @@ export function DraftHeader({ target }: { target: PdfTarget }) {
 	return (
 		<Header
 			title={target.documentId ? versionHeading : 'New PDF'}
-			subtitle={versionOf}
+			subtitle={summary.filter(Boolean).join(' · ') || undefined}
 		>
 			{(title !== '' || page_ids.length > 0) && (
 				<>

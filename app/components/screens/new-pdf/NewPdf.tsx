@@ -25,6 +25,8 @@ import { useAddPages } from './useAddPages'
 import { useDraftForm } from './useDraftForm'
 
 const NEW_DOCUMENT = {}
+/** More pages would push Camera and Photos out of sight, so they move to the foot. */
+const SHORT_DRAFT = 3
 
 export function NewPdf({
 	route: { params: target = NEW_DOCUMENT }
@@ -34,6 +36,7 @@ export function NewPdf({
 	const form = useDraftForm(target)
 	const add = useAddPages(target)
 	const isWide = useIsWide()
+	const isLong = pages.length > SHORT_DRAFT
 
 	const header = (
 		<View className={cn('gap-3 pb-3', isWide ? 'pt-6' : 'pt-1')}>
@@ -44,24 +47,27 @@ export function NewPdf({
 		</View>
 	)
 
+	const addButtons = (
+		<View className='flex-row gap-3'>
+			<Button
+				label='Camera'
+				icon={Camera}
+				variant='quiet'
+				className='flex-1'
+				onPress={() => add.fromCamera()}
+			/>
+			<Button
+				label='Photos'
+				icon={Images}
+				variant='quiet'
+				className='flex-1'
+				onPress={() => add.fromPhotos()}
+			/>
+		</View>
+	)
 	const footer = (
 		<View className={cn('gap-3 pb-2', pages.length > 0 && 'pt-3')}>
-			<View className='flex-row gap-3'>
-				<Button
-					label='Camera'
-					icon={Camera}
-					variant='quiet'
-					className='flex-1'
-					onPress={() => add.fromCamera()}
-				/>
-				<Button
-					label='Photos'
-					icon={Images}
-					variant='quiet'
-					className='flex-1'
-					onPress={() => add.fromPhotos()}
-				/>
-			</View>
+			{!isLong && addButtons}
 			<PdfOptions target={target} />
 		</View>
 	)
@@ -82,6 +88,7 @@ export function NewPdf({
 			</View>
 			<View className={cn(COLUMN, 'gap-2 pb-4 pt-2')}>
 				<IncomingPhotos draft={draft} />
+				{isLong && !form.busy && addButtons}
 				<SubmitButton form={form} label='Save' icon={Lock} />
 			</View>
 		</Screen>

@@ -8,6 +8,8 @@ export interface ToastContent {
 	message: string
 	/** Makes it a notice from someone else, which on a phone comes from the top. */
 	detail?: string
+	/** What it tells of, for `toast.withdraw`. */
+	subject?: string
 	action?: { label: string; onPress: () => unknown }
 	isError?: boolean
 }
@@ -15,7 +17,10 @@ export interface ToastContent {
 const BRIEF_MS = 4000
 const LONG_MS = 8000
 
+let shown: ToastContent | undefined
+
 function show(content: ToastContent) {
+	shown = content
 	const isNarrow = Dimensions.get('window').width < WIDE_FROM
 	AccessibilityInfo.announceForAccessibility(content.message)
 	Toast.show({
@@ -26,8 +31,12 @@ function show(content: ToastContent) {
 }
 
 export const toast = {
-	show: (message: string, more?: Pick<ToastContent, 'detail' | 'action'>) =>
+	show: (message: string, more?: Omit<ToastContent, 'message' | 'isError'>) =>
 		show({ message, ...more }),
+
+	withdraw(subject: string) {
+		if (shown?.subject === subject) Toast.hide()
+	},
 
 	/** Takes the words to show, or whatever was thrown. */
 	error: (error: unknown) =>
