@@ -47,7 +47,7 @@ const atLeast = (length: number) =>
 		)
 
 export const passwordSchema = z.string().min(1, 'Enter your password')
-export const newPasswordSchema = atLeast(LIMITS.minPasswordLength)
+const newPasswordSchema = atLeast(LIMITS.minPasswordLength)
 export const passphraseSchema = z.string().min(1, 'Enter your passphrase')
 export const newPassphraseSchema = atLeast(LIMITS.minPassphraseLength)
 
