@@ -23,7 +23,7 @@ const ED25519 = { name: 'Ed25519' }
 const bytes = async (result: Promise<ArrayBuffer>): Promise<Bytes> =>
 	new Uint8Array(await result)
 
-/** The ciphers, with their parameters fixed. Nothing else calls `subtle`. */
+/** The ciphers, with their parameters fixed. */
 export function createCryptoService(provider: CryptoProvider) {
 	const { subtle } = provider
 
