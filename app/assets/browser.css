@@ -49,7 +49,16 @@ html {
 	pointer-events: none;
 }
 
+/* Makes way for it. */
+.hover-host:has(> .on-hover:focus-visible) .off-hover {
+	opacity: 0;
+}
+
 @media (hover: hover) {
+	.hover-host:hover .off-hover {
+		opacity: 0;
+	}
+
 	:root :hover > .on-hover.on-hover {
 		opacity: 1;
 		pointer-events: auto;

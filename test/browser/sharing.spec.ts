@@ -313,6 +313,9 @@ test('a request is filled from the vault and by import, and the overview shows w
 	})
 	await row(page, 'Visa').click()
 	await menuItem(page, 'Not applicable').click()
+	await text(page, 'Ready to send · March').waitFor()
+	// What is chosen waits for Send, also while the screen is closed.
+	for (const name of ['Close', 'Fill in']) await button(page, name).click()
 	await button(page, 'Send').click()
 	await expect(text(page, '2 of 4 received · 1 not applicable')).toBeVisible()
 
@@ -326,6 +329,6 @@ test('a request is filled from the vault and by import, and the overview shows w
 	const { bytes } = await exportWith(row(ann.page, 'Download all'))
 	expect(Object.keys(unzipSync(bytes))).toEqual([
 		'My passport.pdf',
-		'March.pdf'
+		'Payslips - March.pdf'
 	])
 })

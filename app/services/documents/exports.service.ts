@@ -3,6 +3,7 @@ import { titleSchema } from '@waxfold/protocol'
 import { joinBytes, sourceOf } from '@/libs/bytes'
 import { sourceOfChunks } from '@/libs/e2ee/blob'
 import { exportName } from '@/libs/file-name'
+import type { DocumentView } from '@/store/documents/document-view'
 import { selectDocument } from '@/store/documents/documents.selectors'
 import { plural } from '@/utils/format'
 import { UserError } from '@/utils/user-error'
@@ -15,6 +16,9 @@ import type { Uploads } from './uploads.service'
 
 /** The plain ZIP format counts bytes in 32 bits. */
 const MAX_ZIP_BYTES = 4_000_000_000
+
+/** Words that go before a document's title in a ZIP. */
+type PrefixOf = (document: DocumentView) => string
 
 /** Everything that takes plain bytes out of a document. Each resolves to null if it is cancelled. */
 export function createExports(
@@ -30,13 +34,23 @@ export function createExports(
 	})
 
 	/** A file that cannot be had adds to `problems`, and the others go on. */
-	function loadsOf(ids: string[], problems: string[], progress: Progress) {
+	function loadsOf(
+		ids: string[],
+		prefixOf: PrefixOf | undefined,
+		problems: string[],
+		progress: Progress
+	) {
 		// Three clients' passports are told apart by their senders.
 		const mixed = new Set(ids.map(id => find(id)?.owner?.id)).size > 1
 		return ids.map((id, index) => {
-			const { title = 'A document', owner } = find(id) ?? {}
-			const label =
-				mixed && owner ? `${owner.display_name} - ${title}` : title
+			const document = find(id)
+			const label = [
+				mixed && document?.owner?.display_name,
+				document && prefixOf?.(document),
+				document?.title ?? 'A document'
+			]
+				.filter(Boolean)
+				.join(' - ')
 			const step = stepOf(progress, index, ids.length)
 			return async () => {
 				step.onProgress?.(0)
@@ -99,7 +113,7 @@ export function createExports(
 			}),
 
 		/** Resolves to a sentence for each file that was left out. */
-		zip: (ids: string[], title: string) =>
+		zip: (ids: string[], title: string, prefixOf?: PrefixOf) =>
 			tasks.run(
 				`Packing ${plural(ids.length, 'document')}`,
 				async progress => {
@@ -116,7 +130,9 @@ export function createExports(
 					await exporter.save({
 						name: exportName(title, 'Documents.zip'),
 						type: 'application/zip',
-						chunks: zipChunks(loadsOf(ids, problems, progress))
+						chunks: zipChunks(
+							loadsOf(ids, prefixOf, problems, progress)
+						)
 					})
 					return problems
 				}

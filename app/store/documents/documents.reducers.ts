@@ -1,3 +1,4 @@
+import { answerDraftsSlice } from './answer-drafts.slice'
 import {
 	documentsSlice,
 	fileUseSlice,
@@ -6,6 +7,10 @@ import {
 import { tasksSlice } from './tasks.slice'
 
 export const documentReducers = {
-	saved: { documents: documentsSlice.reducer, fileUse: fileUseSlice.reducer },
+	saved: {
+		documents: documentsSlice.reducer,
+		fileUse: fileUseSlice.reducer,
+		answerDrafts: answerDraftsSlice.reducer
+	},
 	live: { shareClock: shareClockSlice.reducer, tasks: tasksSlice.reducer }
 }

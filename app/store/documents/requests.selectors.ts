@@ -6,6 +6,7 @@ import {
 	selectDocumentMessages,
 	selectQueuedMessages
 } from '../threads/threads.selectors'
+import type { AnswerDraft } from './answer-drafts.slice'
 import { isSharedThrough, selectDocument } from './documents.selectors'
 
 export interface RequestLine {
@@ -26,7 +27,7 @@ export interface RequestView {
 	lines: RequestLine[]
 }
 
-const keyOf = (threadId: string, requestId: string) =>
+export const requestKey = (threadId: string, requestId: string) =>
 	`${threadId}/${requestId}`
 
 const selectByKey = createSelector(
@@ -46,9 +47,9 @@ const selectByKey = createSelector(
 		for (const { thread_id, sender_id, created_at, body } of messages) {
 			if (
 				body.type === 'request' &&
-				!requests.has(keyOf(thread_id, body.request_id))
+				!requests.has(requestKey(thread_id, body.request_id))
 			)
-				requests.set(keyOf(thread_id, body.request_id), {
+				requests.set(requestKey(thread_id, body.request_id), {
 					requestId: body.request_id,
 					threadId: thread_id,
 					requesterId: sender_id,
@@ -59,7 +60,7 @@ const selectByKey = createSelector(
 				})
 			if (!('answer' in body) || !body.answer) continue
 			const request = requests.get(
-				keyOf(thread_id, body.answer.request_id)
+				requestKey(thread_id, body.answer.request_id)
 			)
 			if (!request || request.requesterId === sender_id) continue
 			for (const { line: index, document_ids } of body.answer.lines) {
@@ -81,13 +82,32 @@ export const selectRequest = (
 	state: RootState,
 	threadId: string,
 	requestId: string
-) => selectByKey(state).get(keyOf(threadId, requestId))
+) => selectByKey(state).get(requestKey(threadId, requestId))
+
+export const selectAnswerDraft = (
+	state: RootState,
+	threadId: string,
+	requestId: string
+) => state.answerDrafts[requestKey(threadId, requestId)]
+
+/** A draft's lines as they are sent, less any document that has since been deleted. */
+export const linesOf = (draft: AnswerDraft, held: { id: string }[]) =>
+	Object.entries(draft).flatMap(([line, ids]) => {
+		const document_ids = ids.filter(id => held.some(kept => kept.id === id))
+		const isLost = ids.length > 0 && document_ids.length === 0
+		return isLost ? [] : { line: Number(line), document_ids }
+	})
 
 /** Those sent and those received, newest first. */
 export const selectRequests = createSelector([selectByKey], requests =>
 	[...requests.values()].sort((a, b) =>
 		b.createdAt.localeCompare(a.createdAt)
 	)
+)
+
+/** Those that the user has yet to answer in full. */
+export const selectOwedRequests = createSelector([selectRequests], requests =>
+	requests.filter(({ own, lines }) => !own && owedOf(lines).length > 0)
 )
 
 /** The answers that are still shared with this user through the request's thread. */
@@ -103,6 +123,17 @@ export const selectReceivedFor = (
 
 export const owedOf = (lines: RequestLine[]) =>
 	lines.filter(line => !line.documentIds)
+
+/** The lines that a document answers, where its title does not say so already. */
+export const purposeOf = (
+	{ id, title }: { id: string; title: string },
+	lines: RequestLine[]
+) =>
+	lines
+		.filter(line => line.documentIds?.includes(id))
+		.map(line => line.name)
+		.filter(name => !title.toLowerCase().includes(name.toLowerCase()))
+		.join(', ')
 
 /** "2 of 5 received", and how many of the rest are not applicable. */
 export function progressOf(lines: RequestLine[]) {

@@ -47,14 +47,17 @@ export const previewPage = (page: Page, number: number) =>
 		.contentFrame()
 		.getByRole('img', { name: `Page ${number}`, exact: true })
 
+const click = (target: Locator) => target.click()
+
 /** Presses what opens the file picker, and picks these files by name. */
 export async function pickFiles(
 	opener: Locator,
-	files: Record<string, Buffer> | string
+	files: Record<string, Buffer> | string,
+	press = click
 ) {
 	const [chooser] = await Promise.all([
 		opener.page().waitForEvent('filechooser'),
-		opener.click()
+		press(opener)
 	])
 	await chooser.setFiles(
 		typeof files === 'string'
@@ -68,13 +71,13 @@ export async function pickFiles(
 }
 
 /** Presses what exports, agrees to the warning, and resolves to the download. */
-export async function exportWith(opener: Locator) {
+export async function exportWith(opener: Locator, press = click) {
 	const page = opener.page()
-	await opener.click()
+	await press(opener)
 	await expect(dialog(page)).toContainText('The exported file is unencrypted')
 	const [download] = await Promise.all([
 		page.waitForEvent('download'),
-		button(page, 'Export unencrypted').click()
+		press(button(page, 'Export unencrypted'))
 	])
 	return {
 		name: download.suggestedFilename(),

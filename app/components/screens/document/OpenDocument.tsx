@@ -1,4 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Maximize from 'lucide-react-native/icons/maximize-2'
+import Minimize from 'lucide-react-native/icons/minimize-2'
 import { useEffect, useState } from 'react'
 import { ScrollView, View, useWindowDimensions } from 'react-native'
 
@@ -22,6 +24,7 @@ import { FileError } from './FileError'
 import { HolderList } from './HolderList'
 import { Sender } from './Sender'
 import { UnsentWork } from './UnsentWork'
+import { UploadNote } from './UploadNote'
 import { VersionList } from './VersionList'
 import { VersionPreview } from './VersionPreview'
 
@@ -40,6 +43,7 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 	const actions = useDocumentActions()
 	const hasPanel = useWindowDimensions().width >= SIDE_PANEL_FROM
 	const [wantsDetails, setWantsDetails] = useState(false)
+	const [isEnlarged, setEnlarged] = useState(false)
 	const [olderId, setOlderId] = useState<string>()
 
 	const { title, problem, current } = document
@@ -106,8 +110,19 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 							/>
 						)
 					)}
+					<UploadNote document={document} />
+					{hasPanel && (
+						<IconButton
+							label={isEnlarged ? 'Show details' : 'Hide details'}
+							icon={isEnlarged ? Minimize : Maximize}
+							variant='quiet'
+							size={18}
+							className='absolute bottom-3 right-6 border border-line bg-surface'
+							onPress={() => setEnlarged(!isEnlarged)}
+						/>
+					)}
 				</Pane>
-				{(hasPanel || wantsDetails) && (
+				{(hasPanel ? !isEnlarged : wantsDetails) && (
 					<View
 						className={cn(
 							'bg-canvas',

@@ -18,7 +18,7 @@ import { formatDay, plural } from '@/utils/format'
 
 import { DocumentThumbnail } from './DocumentThumbnail'
 import { documentMenu } from './document-menu'
-import { PROBLEM_WORDS, wordFile } from './document-words'
+import { PROBLEM_WORDS, wordFile, wordUpload } from './document-words'
 import type { DocumentActions } from './useDocumentActions'
 
 interface DocumentRowProps {
@@ -39,9 +39,7 @@ function wordStatus(
 	const failure = [...uploads, ...failures].find(item => item.error)
 	if (failure?.error) return { text: failure.error, tone: 'danger' }
 	if (problem) return { text: PROBLEM_WORDS[problem], tone: 'seal' }
-	if (progress !== undefined)
-		return { text: `Uploading · ${Math.round(100 * progress)}%` }
-	if (uploads.length) return { text: 'Waiting to upload' }
+	if (uploads.length) return { text: wordUpload(progress) }
 	const what =
 		document.own || !current
 			? plural(versions.length, 'version')

@@ -1,7 +1,7 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Files from 'lucide-react-native/icons/files'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Settings from 'lucide-react-native/icons/settings'
+import Users from 'lucide-react-native/icons/users'
 import X from 'lucide-react-native/icons/x'
 import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
@@ -10,7 +10,6 @@ import { ListHeader } from '@/components/layout/header/ListHeader'
 import { Button } from '@/components/ui/button/Button'
 import { IconButton } from '@/components/ui/button/IconButton'
 import { SearchField } from '@/components/ui/field/SearchField'
-import { Segmented } from '@/components/ui/segmented/Segmented'
 import { EmptyState } from '@/components/ui/state/EmptyState'
 import { Skeleton } from '@/components/ui/state/Skeleton'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -26,6 +25,7 @@ import { matcherFor } from '@/utils/matcher'
 import { AddButtons } from './AddButtons'
 import { DocumentList } from './DocumentList'
 import { DocumentToolbar } from './DocumentToolbar'
+import { Shelves } from './Shelves'
 
 export function Documents() {
 	const { open } = useAppNavigation()
@@ -33,11 +33,10 @@ export function Documents() {
 	const mine = useAppSelector(selectOwnDocuments)
 	const shared = useAppSelector(selectSharedWithMe)
 	const settled = useAppSelector(state => state.sync.settled)
-	const [wantsShared, setWantsShared] = useState(false)
+	const [showsShared, setShowsShared] = useState(false)
 	const [query, setQuery] = useState('')
 	const [selected, setSelected] = useState<string[] | null>(null)
 
-	const showsShared = wantsShared && shared.length > 0
 	const all = showsShared ? shared : mine
 	const sought = useDeferredValue(query)
 	const found = useMemo(() => {
@@ -62,7 +61,7 @@ export function Documents() {
 		[]
 	)
 	function showOwn() {
-		setWantsShared(false)
+		setShowsShared(false)
 		setQuery('')
 	}
 
@@ -90,11 +89,6 @@ export function Documents() {
 							onPress={() => setSelected([])}
 						/>
 					)}
-					<IconButton
-						label='Requests'
-						icon={ClipboardList}
-						onPress={() => open('Requests')}
-					/>
 					{!isWide && (
 						<IconButton
 							label='Settings'
@@ -105,21 +99,14 @@ export function Documents() {
 				</ListHeader>
 			)}
 
+			{!chosen && (
+				<Shelves
+					showsShared={showsShared}
+					newCount={newCount}
+					onChange={setShowsShared}
+				/>
+			)}
 			<View className='gap-3 px-4 pb-3'>
-				{shared.length > 0 && !chosen && (
-					<Segmented
-						label='Show'
-						value={showsShared}
-						onChange={setWantsShared}
-						options={[
-							{ value: false, label: 'Mine' },
-							{
-								value: true,
-								label: `Shared with me${newCount ? ` · ${newCount} new` : ''}`
-							}
-						]}
-					/>
-				)}
 				{all.length > 0 && (
 					<SearchField
 						label='Search by title'
@@ -154,7 +141,16 @@ export function Documents() {
 								title='No title matches'
 								message='Try other words, or fewer.'
 							/>
-						) : settled ? (
+						) : !settled ? (
+							<Skeleton />
+						) : showsShared ? (
+							<EmptyState
+								icon={Users}
+								tone='soft'
+								title='Nothing shared with you yet'
+								message='Documents that others send you appear here. To ask for some, open Requests.'
+							/>
+						) : (
 							<EmptyState
 								icon={Files}
 								title='No documents yet'
@@ -162,8 +158,6 @@ export function Documents() {
 							>
 								<AddButtons onImported={showOwn} />
 							</EmptyState>
-						) : (
-							<Skeleton />
 						)}
 					</ScrollView>
 				)}

@@ -10,6 +10,11 @@ export const wordFile = ({ pages, blob }: Version) =>
 		.filter(Boolean)
 		.join(' · ')
 
+export const wordUpload = (progress: number | undefined) =>
+	progress === undefined
+		? 'Waiting to upload'
+		: `Uploading · ${Math.round(100 * progress)}%`
+
 /** "View only · until 6 Feb" */
 export const wordTerms = ({ permission, expires_at }: Terms) =>
 	(permission === 'view' ? 'View only' : 'Can download') +

@@ -14,6 +14,12 @@ import { UserError } from '@/utils/user-error'
 
 import { wordDocuments } from './document-words'
 
+interface ExportOptions {
+	versionId?: string
+	name?: string
+	prefixOf?: (document: DocumentView) => string
+}
+
 const idsOf = (documents: DocumentView[]) => documents.map(({ id }) => id)
 
 /** What the list, the detail screen and the cards do with documents, each with its question. Those that ask resolve to whether they went ahead. */
@@ -48,10 +54,7 @@ export function useDocumentActions() {
 			/** One document comes out as it is, and several as one ZIP. */
 			async exportFiles(
 				documents: DocumentView[],
-				{
-					versionId,
-					name = 'Documents'
-				}: { versionId?: string; name?: string } = {}
+				{ versionId, name = 'Documents', prefixOf }: ExportOptions = {}
 			) {
 				const [first] = documents
 				const agreed = await confirm({
@@ -66,7 +69,8 @@ export function useDocumentActions() {
 				else {
 					const problems = await session.exports.zip(
 						idsOf(documents),
-						name
+						name,
+						prefixOf
 					)
 					if (problems?.length)
 						await inform(

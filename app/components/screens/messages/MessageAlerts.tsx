@@ -5,7 +5,7 @@ import { toast } from '@/components/ui/toast/toast'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useProvided } from '@/hooks/useProvided'
 import { useSession } from '@/hooks/useSession'
-import { idOf } from '@/navigation/stacks'
+import { BASE, idOf } from '@/navigation/stacks'
 
 import { previewOf } from '@/libs/messages/entries'
 import { selectMessageViewer } from '@/store/threads/messages.selectors'
@@ -17,19 +17,26 @@ export function MessageAlerts() {
 	const { show } = useAppNavigation()
 	const root = useProvided(NavigationContainerRefContext)
 
+	function isInSight(id: string) {
+		const route = root.getCurrentRoute()
+		if (route?.name === 'Thread') return idOf(route.params) === id
+		const tabs = root.getRootState()
+		return (
+			route?.name === BASE &&
+			tabs?.routes[tabs.index]?.name === 'Messages'
+		)
+	}
+
 	const tell = useEffectEvent(
 		({ id, title, latest, requester }: ThreadView) => {
 			const open = () => show('Messages', 'Thread', { id })
 			if (!platform.presence.isActive())
 				return platform.notifier.show('You have a new message', open)
 
-			const route = root.getCurrentRoute()
 			const message = selectMessageViewer(store.getState()).view(latest)
-			if (
-				message &&
-				!(route?.name === 'Thread' && idOf(route.params) === id)
-			)
+			if (message && !isInSight(id))
 				toast.show(title, {
+					subject: id,
 					detail: requester
 						? 'New message request'
 						: previewOf(message.body),

@@ -6,7 +6,7 @@ import { FormScreen } from '@/components/layout/FormScreen'
 import { Header } from '@/components/layout/header/Header'
 import { SubmitButton } from '@/components/ui/button/SubmitButton'
 import { Field } from '@/components/ui/field/Field'
-import { Section } from '@/components/ui/list/Section'
+import { contactOption } from '@/components/ui/picker/contact-option'
 import { useAppForm } from '@/hooks/useAppForm'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useAppSelector } from '@/hooks/useAppSelector'
@@ -15,13 +15,13 @@ import { useSession } from '@/hooks/useSession'
 import { groupNameSchema } from '@/schemas/message.schema'
 import { selectContacts } from '@/store/contacts/contacts.selectors'
 
-import { ContactChoice } from './ContactChoice'
+import { PeopleSection } from '../contacts/PeopleSection'
 
 const formSchema = z.object({ name: groupNameSchema })
 
 export function NewGroup() {
 	const { threads } = useSession()
-	const { show } = useAppNavigation()
+	const { replace } = useAppNavigation()
 	const contacts = useAppSelector(selectContacts)
 	const [selected, setSelected] = useState<string[]>([])
 	const form = useAppForm(formSchema, { name: '' }, async ({ name }) => {
@@ -29,7 +29,7 @@ export function NewGroup() {
 		const members = selected.flatMap(id =>
 			contacts.filter(contact => contact.id === id)
 		)
-		show('Messages', 'Thread', {
+		replace('Thread', {
 			id: await threads.createGroup(name, members)
 		})
 	})
@@ -40,16 +40,13 @@ export function NewGroup() {
 			footer={<SubmitButton form={form} label='Create group' />}
 		>
 			<Field form={form} name='name' label='Group name' />
-			<Section
+			<PeopleSection
 				title={`Members · ${selected.length + 1} of ${LIMITS.groupMembers}, with you`}
-			>
-				<ContactChoice
-					contacts={contacts}
-					selected={selected}
-					onChange={setSelected}
-					max={LIMITS.groupMembers - 1}
-				/>
-			</Section>
+				options={contacts.map(contactOption)}
+				selected={selected}
+				onChange={setSelected}
+				max={LIMITS.groupMembers - 1}
+			/>
 		</FormScreen>
 	)
 }

@@ -49,11 +49,12 @@ export function FillLine({ line, purpose, chosen, onChange }: FillLineProps) {
 		<ListRow
 			title={name}
 			subtitle={
-				documentIds?.length
-					? [chosen ? 'Ready to send' : 'Sent', ...titles].join(' · ')
-					: documentIds
-						? words
-						: 'Choose, scan or import'
+				documentIds
+					? [
+							chosen ? 'Ready to send' : 'Sent',
+							...(documentIds.length ? titles : [words])
+						].join(' · ')
+					: 'Choose, scan or import'
 			}
 			leading={<Icon icon={icon} tone={tone} size={22} />}
 			wrap

@@ -13,11 +13,15 @@ import { useAction } from '@/hooks/useAction'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useAppSelector } from '@/hooks/useAppSelector'
 import { useDocuments } from '@/hooks/useDocuments'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSession } from '@/hooks/useSession'
 import type { ScreenProps } from '@/navigation/navigation.interface'
 
-import { progressOf, selectRequest } from '@/store/documents/requests.selectors'
+import {
+	linesOf,
+	progressOf,
+	selectAnswerDraft,
+	selectRequest
+} from '@/store/documents/requests.selectors'
 import { selectThread } from '@/store/threads/threads.selectors'
 
 import { TermsFields } from '../share/TermsFields'
@@ -33,15 +37,10 @@ export function FillRequest({ route: { params } }: ScreenProps<'FillRequest'>) {
 		permission: 'download',
 		expires_at: null
 	})
-	/** By line. No documents means not applicable. */
-	const [filled, setFilled] = useState<Record<number, string[] | undefined>>(
-		{}
-	)
-
-	const lines = Object.entries(filled).flatMap(([line, document_ids]) =>
-		document_ids ? { line: Number(line), document_ids } : []
-	)
-	const documents = useDocuments(lines.flatMap(line => line.document_ids))
+	const draft =
+		useAppSelector(state => selectAnswerDraft(state, threadId, id)) ?? {}
+	const documents = useDocuments(Object.values(draft).flat())
+	const lines = linesOf(draft, documents)
 	// A file that is still being encrypted belongs in this answer.
 	const isImporting = useAppSelector(
 		state => Object.keys(state.tasks).length > 0
@@ -50,7 +49,6 @@ export function FillRequest({ route: { params } }: ScreenProps<'FillRequest'>) {
 		await requests.answer(threadId, { request_id: id, lines }, terms)
 		back()
 	})
-	useLeaveGuard(lines.length > 0 && !busy, 'Discard your answers?')
 
 	const header = (
 		<Header
@@ -93,9 +91,12 @@ export function FillRequest({ route: { params } }: ScreenProps<'FillRequest'>) {
 							key={index}
 							line={line}
 							purpose={`${id}.${index}`}
-							chosen={filled[index]}
+							chosen={
+								lines.find(({ line }) => line === index)
+									?.document_ids
+							}
 							onChange={ids =>
-								setFilled(all => ({ ...all, [index]: ids }))
+								requests.choose(threadId, id, index, ids)
 							}
 						/>
 					))}

@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/navigation.interface'
 
 import { requestFormSchema } from '@/schemas/share-body.schema'
 
-import { Recipients } from '../share/Recipients'
+import { PeopleSection } from '../contacts/PeopleSection'
 import { SendButton } from '../share/SendButton'
 import { usePeople } from '../share/usePeople'
 
@@ -50,7 +50,8 @@ export function NewRequest({ route: { params } }: ScreenProps<'NewRequest'>) {
 				multiline
 				style={{ minHeight: 132 }}
 			/>
-			<Recipients
+			<PeopleSection
+				title='To'
 				options={people.map(contactOption)}
 				selected={selected}
 				onChange={setSelected}

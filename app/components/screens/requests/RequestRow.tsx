@@ -1,5 +1,6 @@
 import { Avatar } from '@/components/ui/avatar/Avatar'
 import { ListRow } from '@/components/ui/list/ListRow'
+import { ProgressBar } from '@/components/ui/progress/ProgressBar'
 import { Text } from '@/components/ui/text/Text'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useAppSelector } from '@/hooks/useAppSelector'
@@ -33,9 +34,16 @@ export function RequestRow({ request }: { request: RequestView }) {
 			}
 		>
 			{owed.length > 0 && (
-				<Text variant='caption' numberOfLines={3}>
-					Still owed: {owed.join(', ')}
-				</Text>
+				<>
+					<ProgressBar
+						label='Answered'
+						value={1 - owed.length / lines.length}
+						className='my-1.5'
+					/>
+					<Text variant='caption' tone='soft' numberOfLines={3}>
+						Still owed: {owed.join(', ')}
+					</Text>
+				</>
 			)}
 		</ListRow>
 	)

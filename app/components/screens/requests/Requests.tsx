@@ -11,11 +11,15 @@ import { ProgressBar } from '@/components/ui/progress/ProgressBar'
 import { EmptyState } from '@/components/ui/state/EmptyState'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useAppSelector } from '@/hooks/useAppSelector'
+import { useIsWide } from '@/hooks/useIsWide'
 import { useLoad } from '@/hooks/useLoad'
 import { useSession } from '@/hooks/useSession'
 
 import { describeError } from '@/services/api/error.api'
-import { owedOf, selectRequests } from '@/store/documents/requests.selectors'
+import {
+	selectOwedRequests,
+	selectRequests
+} from '@/store/documents/requests.selectors'
 
 import { RequestRow } from './RequestRow'
 import { SentRequest } from './SentRequest'
@@ -23,12 +27,11 @@ import { SentRequest } from './SentRequest'
 export function Requests() {
 	const { history } = useSession()
 	const { open } = useAppNavigation()
+	const isWide = useIsWide()
 	const requests = useAppSelector(selectRequests)
 	const { error, fraction, retry } = useLoad(history.loadAll)
 
-	const received = requests.filter(
-		request => !request.own && owedOf(request.lines).length > 0
-	)
+	const received = useAppSelector(selectOwedRequests)
 	const sent = requests.filter(request => request.own)
 	const sentIds = [...new Set(sent.map(({ requestId }) => requestId))]
 	const isEmpty = received.length + sent.length === 0
@@ -36,6 +39,7 @@ export function Requests() {
 		<Button
 			label='New request'
 			icon={Plus}
+			variant={isEmpty || isWide ? 'primary' : 'link'}
 			compact={!isEmpty}
 			onPress={() => open('NewRequest')}
 		/>

@@ -10,6 +10,7 @@ import { useAppSelector } from '@/hooks/useAppSelector'
 import {
 	type RequestView,
 	owedOf,
+	purposeOf,
 	selectReceivedFor
 } from '@/store/documents/requests.selectors'
 import { formatDay, plural } from '@/utils/format'
@@ -24,9 +25,13 @@ export function SentRequest({ copies }: { copies: RequestView[] }) {
 		state => copies.flatMap(copy => selectReceivedFor(state, copy)),
 		shallowEqual
 	)
-	const [downloadAll] = useAction(() =>
-		exportFiles(documents, { name: 'Requested documents' })
-	)
+	const [downloadAll] = useAction(() => {
+		const lines = copies.flatMap(copy => copy.lines)
+		return exportFiles(documents, {
+			name: 'Requested documents',
+			prefixOf: document => purposeOf(document, lines)
+		})
+	})
 	const [first] = copies
 	if (!first) return null
 	const complete = copies.filter(

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import Download from 'lucide-react-native/icons/download'
 import Eye from 'lucide-react-native/icons/eye'
-import { useState } from 'react'
+import { type PropsWithChildren, useState } from 'react'
 import { View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon/Icon'
@@ -19,6 +19,7 @@ import {
 	isSharedThrough,
 	sharesThrough
 } from '@/store/documents/documents.selectors'
+import type { RequestLine } from '@/store/documents/requests.selectors'
 
 import { wordDocuments, wordTerms } from '../documents/document-words'
 import { useDocumentActions } from '../documents/useDocumentActions'
@@ -34,8 +35,10 @@ export function ShareCard({
 	threadId,
 	message: { sender_id, body },
 	own,
-	pending
-}: CardProps<ShareBody>) {
+	pending,
+	answered,
+	children
+}: PropsWithChildren<CardProps<ShareBody> & { answered: RequestLine[] }>) {
 	const session = useSession()
 	const { confirm } = useDialogs()
 	const { exportFiles } = useDocumentActions()
@@ -90,6 +93,7 @@ export function ShareCard({
 					<ShareCardRow
 						key={index}
 						named={named}
+						answered={answered}
 						document={live.find(({ id }) => id === named.id)}
 						disabled={foreign.some(({ id }) => id === named.id)}
 						own={own}
@@ -118,18 +122,23 @@ export function ShareCard({
 			{own && !pending && live.length > 0 && (
 				<CardButton own label='Revoke' icon={Ban} onPress={revoke} />
 			)}
-			{terms && (
-				<View className='flex-row items-center gap-1.5'>
+			<View className='flex-row items-center gap-1.5'>
+				{terms && (
 					<Icon
 						icon={terms.permission === 'view' ? Eye : Download}
 						tone={cardLook(own).detail}
 						size={14}
 					/>
-					<Text variant='tiny' tone={cardLook(own).detail}>
-						{wordTerms(terms)}
-					</Text>
-				</View>
-			)}
+				)}
+				<Text
+					variant='tiny'
+					tone={cardLook(own).detail}
+					className='flex-1'
+				>
+					{terms && wordTerms(terms)}
+				</Text>
+				{children}
+			</View>
 		</>
 	)
 }

@@ -10,6 +10,10 @@ import { useAppSelector } from '@/hooks/useAppSelector'
 import { NO_LONGER_SHARED } from '@/services/documents/document-errors'
 import type { DocumentView } from '@/store/documents/document-view'
 import { selectIsKnown } from '@/store/documents/documents.selectors'
+import {
+	type RequestLine,
+	purposeOf
+} from '@/store/documents/requests.selectors'
 import { cn } from '@/utils/cn'
 
 import { DocumentThumbnail } from '../documents/DocumentThumbnail'
@@ -20,6 +24,8 @@ interface ShareCardRowProps {
 	named: { id: string; title: string }
 	/** Missing once it is no longer shared through this thread. */
 	document: DocumentView | undefined
+	/** The lines of a request that its card answers. */
+	answered: RequestLine[]
 	disabled: boolean
 	own: boolean
 }
@@ -37,12 +43,15 @@ function wordState(document: DocumentView | undefined, isKnown: boolean) {
 export function ShareCardRow({
 	named,
 	document,
+	answered,
 	disabled,
 	own
 }: ShareCardRowProps) {
 	const { open } = useAppNavigation()
 	const isKnown = useAppSelector(state => selectIsKnown(state, named.id))
 	const look = cardLook(own)
+	const title = document?.current ? document.title : named.title
+	const purpose = purposeOf({ id: named.id, title }, answered)
 
 	return (
 		<Touchable
@@ -55,12 +64,17 @@ export function ShareCardRow({
 		>
 			<DocumentThumbnail document={document} className='h-9 w-7' />
 			<View className='flex-1'>
+				{purpose !== '' && (
+					<Text variant='tiny' tone={look.detail} numberOfLines={1}>
+						{purpose}
+					</Text>
+				)}
 				<Text
 					variant='label'
 					tone={document ? look.text : look.detail}
 					numberOfLines={1}
 				>
-					{document?.current ? document.title : named.title}
+					{title}
 				</Text>
 				<Text variant='tiny' tone={look.detail} numberOfLines={1}>
 					{wordState(document, isKnown)}

@@ -25,8 +25,8 @@ import {
 } from '@/store/threads/threads.selectors'
 import { plural } from '@/utils/format'
 
+import { PeopleSection } from '../contacts/PeopleSection'
 import { Packet } from './Packet'
-import { Recipients } from './Recipients'
 import { SendButton } from './SendButton'
 import { TermsFields } from './TermsFields'
 import { usePeople } from './usePeople'
@@ -65,7 +65,10 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>) {
 	const documents = useDocuments(ids)
 	const hasOlder = documents.some(({ versions }) => versions.length > 1)
 	const currentOnly = wantsCopies && hasOlder
-	const options = [...people.map(contactOption), ...groups.map(groupOption)]
+	const options = [
+		...people.map(contactOption),
+		...groups.map(groupOption)
+	].sort((a, b) => Number(b.id === params?.to) - Number(a.id === params?.to))
 	const chosen = options.filter(({ id }) => selected.includes(id))
 
 	const form = useAppForm(formSchema, { note: '' }, async ({ note }) => {
@@ -113,7 +116,8 @@ export function ShareScreen({ route: { params } }: ScreenProps<'Share'>) {
 				currentOnly={currentOnly}
 				onChange={setIds}
 			/>
-			<Recipients
+			<PeopleSection
+				title='To'
 				options={options}
 				selected={selected}
 				onChange={setSelected}

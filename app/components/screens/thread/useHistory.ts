@@ -27,6 +27,7 @@ export function useHistory(thread: ThreadView, params: { at?: number }) {
 	const [isReady, setReady] = useState(thread.unread === 0)
 	const [unread] = useState({
 		after: thread.read[me.id] ?? 0,
+		upTo: thread.last.number,
 		count: thread.unread
 	})
 	const isListed = after !== null

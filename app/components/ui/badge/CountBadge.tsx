@@ -6,17 +6,24 @@ import { Text } from '../text/Text'
 
 interface CountBadgeProps {
 	count: number
+	/** What is counted, for a screen reader. */
+	of?: string
 	muted?: boolean
 	className?: string
 }
 
-export function CountBadge({ count, muted, className }: CountBadgeProps) {
+export function CountBadge({
+	count,
+	of = 'unread',
+	muted,
+	className
+}: CountBadgeProps) {
 	if (count === 0) return null
 	return (
 		<View
 			accessible
 			role='img'
-			aria-label={`${count} unread`}
+			aria-label={`${count} ${of}`}
 			className={cn(
 				'min-w-5 items-center rounded-full px-1.5 py-px',
 				muted ? 'bg-line' : 'bg-brand',

@@ -60,12 +60,18 @@ export function ListRow({
 }: ListRowProps) {
 	const isPressable = !!(press.onPress ?? press.onMenu)
 	const Body = isPressable ? Touchable : View
+	const hasMoreButton =
+		Platform.OS === 'web' &&
+		!!press.onMenu &&
+		!actions &&
+		checked === undefined
 	const lines = wrap ? undefined : 1
 
 	return (
 		<View
 			className={cn(
 				'flex-row items-center web:rounded-[inherit]',
+				hasMoreButton && 'hover-host',
 				current ? 'bg-raised' : 'bg-raised/0',
 				isPressable && !current && 'web:hover:bg-raised/50'
 			)}
@@ -115,16 +121,18 @@ export function ListRow({
 						{value}
 					</Text>
 				)}
-				{trailing}
+				{hasMoreButton && trailing ? (
+					<View className='off-hover'>{trailing}</View>
+				) : (
+					trailing
+				)}
 				{checked !== undefined && <CheckMark checked={checked} />}
 				{chevron && <Icon icon={ChevronRight} size={18} />}
 			</Body>
 			{actions ? (
 				<View className='flex-row items-center px-1'>{actions}</View>
 			) : (
-				Platform.OS === 'web' &&
-				press.onMenu &&
-				checked === undefined && (
+				hasMoreButton && (
 					<IconButton
 						label='More'
 						icon={Ellipsis}

@@ -23,7 +23,7 @@ function wordState({
 		return 'The server sent a member list that could not be verified, so nothing can be sent. Tell its administrator.'
 	if (!requester) return `${title} has deleted their account.`
 	const wish = peer ? 'wants to write to you' : 'added you to this group'
-	return `${requester.display_name} (${requester.email}) is not a contact, and ${wish}. They cannot tell that you have read this until you accept.`
+	return `${requester.display_name} (${requester.email}) is not a contact, and ${wish}. Until you accept, they cannot tell that you have read their messages, only whether you open a document.`
 }
 
 /** Takes the composer's place in a request, and wherever the user cannot write. */

@@ -57,6 +57,15 @@ export function Bubble({
 	const onBrand = own && body.type !== 'absent'
 	const quiet = onBrand ? 'white' : 'soft'
 	const quoted = body.type === 'text' ? body.reply_to : undefined
+	const meta = (
+		<MessageMeta
+			message={message}
+			onBrand={onBrand}
+			inGroup={inGroup}
+			readers={readers}
+			onMenu={onMenu}
+		/>
+	)
 
 	return (
 		<Pressable
@@ -90,32 +99,29 @@ export function Bubble({
 					<Quote target={quoted} onBrand={onBrand} />
 				</Touchable>
 			)}
-			{isCard(body) && (
+			{isCard(body) ? (
 				<DocumentCard
 					key={message.id}
 					threadId={id}
 					message={{ ...message, body }}
 					own={own}
 					pending={!!message.queued}
-				/>
+				>
+					{meta}
+				</DocumentCard>
+			) : (
+				<View className='flex-row flex-wrap items-end justify-end gap-x-2'>
+					{body.type === 'text' && (
+						<MessageText text={body.text} onBrand={onBrand} />
+					)}
+					{body.type === 'absent' && (
+						<Text tone='soft' className='shrink grow italic'>
+							{previewOf(body)}
+						</Text>
+					)}
+					{meta}
+				</View>
 			)}
-			<View className='flex-row flex-wrap items-end justify-end gap-x-2'>
-				{body.type === 'text' && (
-					<MessageText text={body.text} onBrand={onBrand} />
-				)}
-				{body.type === 'absent' && (
-					<Text tone='soft' className='shrink grow italic'>
-						{previewOf(body)}
-					</Text>
-				)}
-				<MessageMeta
-					message={message}
-					onBrand={onBrand}
-					inGroup={inGroup}
-					readers={readers}
-					onMenu={onMenu}
-				/>
-			</View>
 		</Pressable>
 	)
 }

@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react'
 
+import { toast } from '@/components/ui/toast/toast'
 import { useIsShown } from '@/hooks/useIsShown'
 import { useSession } from '@/hooks/useSession'
 
@@ -27,6 +28,8 @@ export function useReading(
 		newest === items.at(-1) ? last.number : Math.min(number, last.number)
 
 	useEffect(() => {
-		if (isLooking) threads.markRead(id, upTo).catch(sync.report)
+		if (!isLooking) return
+		toast.withdraw(id)
+		threads.markRead(id, upTo).catch(sync.report)
 	}, [id, isLooking, sync, threads, upTo])
 }

@@ -19,16 +19,21 @@ export function useTimeline(
 	const { me, pins } = useAppSelector(selectCircle)
 	const messages = useAppSelector(state => selectMessages(state, id))
 	const notices = useMemo(() => noticesOf(chain, pins, me), [chain, me, pins])
+	// A reply shows that the user has caught up, so the divider goes.
+	const hasReplied = messages.some(
+		({ number, sender_id }) => number > unread.upTo && sender_id === me.id
+	)
+
 	return useMemo(
 		() =>
 			timelineOf({
 				userId: me.id,
 				messages,
-				unread,
+				unread: hasReplied ? { ...unread, count: 0 } : unread,
 				hasOlder,
 				notices,
 				after: after ?? 0
 			}),
-		[after, hasOlder, me.id, messages, notices, unread]
+		[after, hasOlder, hasReplied, me.id, messages, notices, unread]
 	)
 }

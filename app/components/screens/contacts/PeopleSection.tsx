@@ -7,27 +7,25 @@ import type { PersonOption } from '@/components/ui/picker/picker.interface'
 
 import { cn } from '@/utils/cn'
 
-import { useAddContact } from '../contacts/useAddContact'
+import { useAddContact } from './useAddContact'
 
-interface RecipientsProps {
+interface PeopleSectionProps {
+	title: string
 	options: PersonOption[]
 	selected: string[]
 	onChange: (selected: string[]) => void
+	max?: number
 }
 
-export function Recipients({ options, selected, onChange }: RecipientsProps) {
+/** Picks people, and adds a missing contact on the spot. */
+export function PeopleSection({ title, ...picker }: PeopleSectionProps) {
+	const { options, selected, onChange, max = Infinity } = picker
 	const addContact = useAddContact(({ id }) =>
-		onChange([...new Set([...selected, id])])
+		onChange([...new Set([...selected, id])].slice(0, max))
 	)
 	return (
-		<Section title='To'>
-			{options.length > 0 && (
-				<PeoplePicker
-					options={options}
-					selected={selected}
-					onChange={onChange}
-				/>
-			)}
+		<Section title={title}>
+			{options.length > 0 && <PeoplePicker {...picker} />}
 			<Button
 				label='Add contact'
 				icon={UserPlus}
