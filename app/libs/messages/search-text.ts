@@ -6,10 +6,10 @@ const OPTIONAL_MARKS =
 const LETTER_WITH_MARKS = /\P{M}[\p{M}\uff9e\uff9f]*|\p{M}+/gu
 const KATAKANA = /[\u30a1-\u30f6]/g
 const KATAKANA_TO_HIRAGANA = 0x60
+const PLAIN_ASCII = /^[ -~]*$/
 const LEAD_IN = 24
 
-/** Makes texts equal that people would type for one another. */
-const fold = (text: string) =>
+const foldAnyScript = (text: string) =>
 	text
 		.normalize('NFKD')
 		.toUpperCase()
@@ -21,6 +21,10 @@ const fold = (text: string) =>
 			String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA)
 		)
 		.normalize('NFC')
+
+/** Makes texts equal that people would type for one another. */
+const fold = (text: string) =>
+	PLAIN_ASCII.test(text) ? text.toLowerCase() : foldAnyScript(text)
 
 export const termsOf = (query: string) =>
 	fold(query).split(/\s+/).filter(Boolean)

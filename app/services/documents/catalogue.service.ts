@@ -41,6 +41,9 @@ export function createCatalogue(core: Core, pins: Pins, cache: FileCache) {
 	const entries = () => store.getState().documents.entities
 	const isHeld = (entry?: DocumentEntry) =>
 		entry !== undefined && entry.state !== 'gone'
+	// Opening a document, or writing one, fetches it again as it is.
+	const isChanged = (entry: DocumentEntry) =>
+		JSON.stringify(entry) !== JSON.stringify(entries()[entry.id])
 
 	async function readAll(documents: StoredDocument[], known: Entries) {
 		await pins.meet(documents.flatMap(({ owner }) => owner ?? []))
@@ -62,7 +65,8 @@ export function createCatalogue(core: Core, pins: Pins, cache: FileCache) {
 					!(await isDeletion(crypto, identity, id, proof))
 				)
 					throw sync.diverged()
-			if (fresh.length) store.dispatch(received(fresh))
+			const changed = fresh.filter(isChanged)
+			if (changed.length) store.dispatch(received(changed))
 			if (news.gone.length) await end(news.gone.map(({ id }) => id))
 			return news
 		})

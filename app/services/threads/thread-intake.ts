@@ -3,6 +3,7 @@ import type { StoredMessage, ThreadUpdate } from '@waxfold/protocol'
 import { type Epoch, extendChain, lists } from '@/libs/e2ee/epoch'
 import { IntegrityError } from '@/libs/e2ee/integrity'
 import { readMessage } from '@/libs/messages/read-message'
+import { mapPaced } from '@/libs/pacer'
 import {
 	type ThreadView,
 	selectQueuedMessages,
@@ -125,19 +126,17 @@ export function createThreadIntake(
 		wasDelivered: (clientId: string) => delivered.delete(clientId),
 
 		async takeUpdates(updates: ThreadUpdate[]) {
-			const verified = await Promise.all(
-				updates.map(async update => ({
-					update,
-					chain: await verify(update)
-				}))
-			)
+			const verified = await mapPaced(updates, async update => ({
+				update,
+				chain: await verify(update)
+			}))
 			await pins.meet(
 				verified.flatMap(({ update, chain }) =>
 					peopleIn(update.id, chain ?? [])
 				)
 			)
-			const filings = await Promise.all(
-				verified.map(({ update, chain }) => filingOf(update, chain))
+			const filings = await mapPaced(verified, ({ update, chain }) =>
+				filingOf(update, chain)
 			)
 			await file(filings.flat())
 		},

@@ -65,17 +65,29 @@ export const selectDocument = (state: RootState, id: string) =>
 export const selectIsKnown = (state: RootState, id: string) =>
 	id in selectEntries(state)
 
-/** Own and shared documents, the last changed first. */
+const order = (a: string, b: string) => Number(a > b) - Number(a < b)
+const lastChangedFirst = (a: DocumentView, b: DocumentView) =>
+	order(b.updated_at, a.updated_at) ||
+	order(a.title, b.title) ||
+	order(a.id, b.id)
+
+const selectStored = createSelector(
+	[selectEntries, selectClock],
+	(entries, clock) =>
+		Object.values(entries)
+			.map(entry => storedView(entry, NOTHING_QUEUED, clock))
+			.filter(view => view !== undefined)
+			.sort(lastChangedFirst)
+)
+
+/** Own and shared documents. Queued work moves only a few, so this second sort is quick. */
 const selectDocuments = createSelector(
-	[selectEntries, selectQueued, selectClock],
-	(entries, queued, clock): DocumentView[] =>
-		[...new Set([...Object.keys(entries), ...Object.keys(queued)])]
+	[selectStored, selectEntries, selectQueued, selectClock],
+	(stored, entries, queued, clock) =>
+		Object.keys(queued)
 			.flatMap(id => cachedView(id, entries[id], queued[id], clock) ?? [])
-			.sort(
-				(a, b) =>
-					Number(a.updated_at < b.updated_at) -
-					Number(a.updated_at > b.updated_at)
-			)
+			.concat(stored.filter(({ id }) => !(id in queued)))
+			.sort(lastChangedFirst)
 )
 
 export const selectOwnDocuments = createSelector([selectDocuments], documents =>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import ContactIcon from 'lucide-react-native/icons/contact'
 import SearchX from 'lucide-react-native/icons/search-x'
 import UserPlus from 'lucide-react-native/icons/user-plus'
@@ -12,6 +11,7 @@ import { Header } from '@/components/layout/header/Header'
 import { Button } from '@/components/ui/button/Button'
 import { SearchField } from '@/components/ui/field/SearchField'
 import { CardItem } from '@/components/ui/list/CardItem'
+import { LongList } from '@/components/ui/list/LongList'
 import { EmptyState } from '@/components/ui/state/EmptyState'
 import { Skeleton } from '@/components/ui/state/Skeleton'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -72,11 +72,9 @@ export function Contacts() {
 	return (
 		<Screen>
 			<Header title='Contacts' />
-			<FlashList
+			<LongList
 				data={found}
 				keyExtractor={contact => contact.id}
-				keyboardShouldPersistTaps='handled'
-				maintainVisibleContentPosition={{ disabled: true }}
 				ListHeaderComponent={
 					<View
 						className={cn(COLUMN, 'gap-3 pb-3', isWide && 'pt-6')}

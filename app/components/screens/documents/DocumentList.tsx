@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { Platform } from 'react-native'
 
 import { CardItem } from '@/components/ui/list/CardItem'
+import { LongList } from '@/components/ui/list/LongList'
 import { Text } from '@/components/ui/text/Text'
 import { useOpenId } from '@/hooks/useOpenId'
 
@@ -44,13 +44,10 @@ export function DocumentList({
 		rows[index]?.owner?.id !== rows[index - 1]?.owner?.id
 
 	return (
-		<FlashList
+		<LongList
 			data={rows}
 			keyExtractor={({ id }) => id}
-			keyboardShouldPersistTaps='handled'
 			keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-			// A new document goes on top, where it must be seen.
-			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
 			renderItem={({ item, index }) => (
 				<>

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 
 import { CardItem } from '@/components/ui/list/CardItem'
-import { OrderedCell } from '@/components/ui/list/OrderedCell'
+import { LongList } from '@/components/ui/list/LongList'
 
 interface RowListProps<Item> {
 	data: Item[]
@@ -11,18 +10,13 @@ interface RowListProps<Item> {
 }
 
 const GUTTER = { paddingHorizontal: 16, paddingBottom: 16 }
-/** New rows come in at the top, where they should be seen. */
-const FOLLOW_TOP = { disabled: true }
 
 export function RowList<Item>({ data, keyOf, renderRow }: RowListProps<Item>) {
 	return (
-		<FlashList
+		<LongList
 			data={data}
 			keyExtractor={keyOf}
-			CellRendererComponent={OrderedCell}
 			contentContainerStyle={GUTTER}
-			maintainVisibleContentPosition={FOLLOW_TOP}
-			keyboardShouldPersistTaps='handled'
 			renderItem={({ item, index }) => (
 				<CardItem first={index === 0} last={index === data.length - 1}>
 					{renderRow(item)}

@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x'
+import { memo } from 'react'
 
 import { Avatar } from '@/components/ui/avatar/Avatar'
 import { ListRow } from '@/components/ui/list/ListRow'
@@ -18,7 +19,7 @@ import { SearchStatus } from './SearchStatus'
 import { shortName } from './short-name'
 import { useMessageSearch } from './useMessageSearch'
 
-function HitRow({
+const HitRow = memo(function HitRow({
 	hit: { thread_id: id, message },
 	term
 }: {
@@ -50,7 +51,7 @@ function HitRow({
 			</Text>
 		</ListRow>
 	)
-}
+})
 
 export function SearchResults({ query }: { query: string }) {
 	const search = useMessageSearch(query)

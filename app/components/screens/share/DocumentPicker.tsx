@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { LIMITS } from '@waxfold/protocol'
 import Files from 'lucide-react-native/icons/files'
 import { useState } from 'react'
@@ -8,6 +7,7 @@ import { DialogButtons } from '@/components/ui/dialog/DialogButtons'
 import { Overlay, PANEL } from '@/components/ui/dialog/Overlay'
 import { SearchField } from '@/components/ui/field/SearchField'
 import { ListRow } from '@/components/ui/list/ListRow'
+import { LongList } from '@/components/ui/list/LongList'
 import { EmptyState } from '@/components/ui/state/EmptyState'
 import { Text } from '@/components/ui/text/Text'
 import { useAppSelector } from '@/hooks/useAppSelector'
@@ -55,13 +55,11 @@ export function DocumentPicker({ initial, onClose }: DocumentPickerProps) {
 						onChangeText={setQuery}
 					/>
 				</View>
-				<FlashList
+				<LongList
 					data={documents.filter(
 						({ title, problem }) => !problem && matches(title)
 					)}
 					keyExtractor={({ id }) => id}
-					keyboardShouldPersistTaps='handled'
-					maintainVisibleContentPosition={{ disabled: true }}
 					ListEmptyComponent={
 						<EmptyState
 							icon={Files}

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { cn } from '@/utils/cn'
@@ -22,7 +23,13 @@ const groundOf = (name: string) =>
 const initialOf = (name: string) =>
 	(/[\p{L}\p{N}]/u.exec(name)?.[0] ?? [...name][0])?.toUpperCase()
 
-export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({
+	name,
+	size = 40
+}: {
+	name: string
+	size?: number
+}) {
 	return (
 		<View
 			aria-hidden
@@ -43,4 +50,4 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
 			</Text>
 		</View>
 	)
-}
+})

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Icon } from '../icon/Icon'
@@ -10,7 +11,11 @@ interface BadgeProps {
 	tone?: Tone
 }
 
-export function Badge({ label, icon, tone = 'link' }: BadgeProps) {
+export const Badge = memo(function Badge({
+	label,
+	icon,
+	tone = 'link'
+}: BadgeProps) {
 	return (
 		<View className='flex-row items-center gap-1 rounded-full bg-raised px-2 py-[3px]'>
 			{icon && <Icon icon={icon} tone={tone} size={13} />}
@@ -19,4 +24,4 @@ export function Badge({ label, icon, tone = 'link' }: BadgeProps) {
 			</Text>
 		</View>
 	)
-}
+})

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 
 import { useColours } from '@/hooks/useColours'
 
@@ -13,7 +14,11 @@ interface IconProps {
 
 const RIGID = { flexShrink: 0 }
 
-export function Icon({ icon: Shape, tone = 'soft', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({
+	icon: Shape,
+	tone = 'soft',
+	size = 20
+}: IconProps) {
 	return (
 		<Shape
 			aria-hidden
@@ -23,4 +28,4 @@ export function Icon({ icon: Shape, tone = 'soft', size = 20 }: IconProps) {
 			style={RIGID}
 		/>
 	)
-}
+})

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Lock from 'lucide-react-native/icons/lock'
 import { useEffect, useRef, useState } from 'react'
@@ -6,7 +6,7 @@ import { View } from 'react-native'
 
 import { CountBadge } from '@/components/ui/badge/CountBadge'
 import { IconButton } from '@/components/ui/button/IconButton'
-import { OrderedCell } from '@/components/ui/list/OrderedCell'
+import { LongList } from '@/components/ui/list/LongList'
 import { EmptyState } from '@/components/ui/state/EmptyState'
 import { LoadingState } from '@/components/ui/state/LoadingState'
 
@@ -75,10 +75,9 @@ function Scroller({
 			aria-live='off'
 			className='flex-1'
 		>
-			<FlashList
+			<LongList
 				ref={list}
 				data={items}
-				CellRendererComponent={OrderedCell}
 				keyExtractor={item => item.key}
 				getItemType={item =>
 					item.kind === 'message' ? item.message.body.type : item.kind
@@ -86,7 +85,6 @@ function Scroller({
 				initialScrollIndex={start < 0 ? undefined : start}
 				maintainVisibleContentPosition={AS_A_CHAT}
 				contentContainerStyle={PADDING}
-				keyboardShouldPersistTaps='handled'
 				viewabilityConfig={AT_A_GLANCE}
 				onViewableItemsChanged={({ viewableItems }) =>
 					setInSight(viewableItems.map(({ key }) => key))
