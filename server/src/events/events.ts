@@ -25,7 +25,7 @@ const toAscii = (json: string) =>
 	)
 
 interface Heard {
-	event: [userIds: readonly string[], json: string]
+	event: [userIds: readonly string[], json: string, exceptSignInId?: string]
 	signInsChanged: [userId: string]
 	loss: []
 	gap: []
@@ -71,10 +71,14 @@ export async function openEvents(databaseUrl: string, role: Role, log: Log) {
 		heard,
 		isConnected: listener.isConnected,
 
-		/** To every device of these users. Call it after the commit. */
-		publish(userIds: readonly string[], event: ServerEvent) {
+		/** To every device of these users, less one that has it from this server's reply. Call it after the commit. */
+		publish(
+			userIds: readonly string[],
+			event: ServerEvent,
+			exceptSignInId?: string
+		) {
 			const json = JSON.stringify(event)
-			heard.emit('event', userIds, json)
+			heard.emit('event', userIds, json, exceptSignInId)
 			outgoing += `${userIds.join()}\t${json}\n`
 			timer ??= setTimeout(flush, BATCH_MS)
 		},

@@ -5,6 +5,7 @@ const GAP_SPACING_MS = 4
 
 /** A signed-in socket. */
 export interface Link {
+	signInId(): string | undefined
 	send(json: string): void
 	/** Closes the socket if its sign-in has ended. */
 	recheck(): void
@@ -16,9 +17,10 @@ export interface Link {
 export function createHub({ heard }: Events) {
 	const linksOf = new Map<string, Set<Link>>()
 
-	heard.on('event', (userIds, json) => {
+	heard.on('event', (userIds, json, exceptSignInId) => {
 		for (const userId of userIds)
-			linksOf.get(userId)?.forEach(link => link.send(json))
+			for (const link of linksOf.get(userId) ?? [])
+				if (link.signInId() !== exceptSignInId) link.send(json)
 	})
 	heard.on('signInsChanged', userId =>
 		linksOf.get(userId)?.forEach(link => link.recheck())

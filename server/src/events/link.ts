@@ -47,6 +47,7 @@ export function openLink(
 	const recheck = async () => signIns.authenticate(signedIn?.token ?? '')
 
 	const link: Link = {
+		signInId: () => signedIn?.caller.signInId,
 		send: json =>
 			socket.bufferedAmount > MAX_UNSENT_BYTES
 				? socket.terminate()

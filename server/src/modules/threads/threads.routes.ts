@@ -110,7 +110,11 @@ export function serveThreads(
 			senderId: caller.userId,
 			message: body
 		})
-		events.publish(memberIds, { type: 'message.new', message })
+		events.publish(
+			memberIds,
+			{ type: 'message.new', message },
+			caller.signInId
+		)
 		return message
 	})
 
