@@ -153,6 +153,18 @@ describe('leaving', () => {
 		expect((await fetch(`${server.url}/me`, { headers })).status).toBe(401)
 	})
 
+	it('erases the device when the sign-in ends before the deletion is answered', async () => {
+		const ann = await signUp(server, 'Ann')
+		ann.wire.intercept = async ({ path }, next) => {
+			const reply = await next()
+			if (path === routes.deleteAccount.path)
+				await expect.poll(() => ann.session).toBeNull()
+			return reply
+		}
+		await ann.account.deleteAccount(ann.login.password)
+		expect(ann.disk.records.size).toBe(0)
+	})
+
 	it('deletes an account only with its password, and signs its other devices out', async () => {
 		const ann = await signUp(server, 'Ann')
 		const second = await signIn(server, ann.login)

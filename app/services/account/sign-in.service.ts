@@ -119,7 +119,9 @@ export function createSignIn(gate: Gate) {
 					password
 				)
 			}
-			await gate.api().call(routes.deleteAccount, { body })
+			await gate
+				.api()
+				.call(routes.deleteAccount, { body }, { outlivesSession: true })
 			await gate.erase()
 		}
 	}

@@ -26,6 +26,8 @@ interface CallOptions {
 	/** For a binary route: the name in `BlobFiles` to send, or to store the reply under. */
 	file?: string
 	onProgress?: (fraction: number) => void
+	/** For a request that itself ends the sign-in, which the socket may report first. */
+	outlivesSession?: boolean
 }
 
 interface Parts {
@@ -47,11 +49,11 @@ function connect({ http, transfer }: Transport, serverUrl: string) {
 	async function send(
 		route: Route,
 		parts: Parts,
-		{ signal, file, onProgress }: CallOptions
+		{ signal, file, onProgress, outlivesSession }: CallOptions
 	) {
 		const request = new AbortController()
 		const abort = () => request.abort()
-		underWay.add(abort)
+		if (!outlivesSession) underWay.add(abort)
 		signal?.addEventListener('abort', abort)
 		if (closed || signal?.aborted) abort()
 		const move =
