@@ -5,13 +5,16 @@ import { useIsShown } from './useIsShown'
 
 function onEscapeKey(leave: () => void) {
 	// Dialogs close on the key's release, so an open one is still there to be seen.
-	const listener = ({ key, isComposing }: KeyboardEvent) => {
+	function listener(event: KeyboardEvent) {
 		if (
-			key === 'Escape' &&
-			!isComposing &&
-			!document.querySelector('[aria-modal]')
+			event.key !== 'Escape' ||
+			event.isComposing ||
+			document.querySelector('[aria-modal]')
 		)
-			leave()
+			return
+		// Or the key would close the whole screen too.
+		event.preventDefault()
+		leave()
 	}
 	document.addEventListener('keydown', listener, true)
 	return () => document.removeEventListener('keydown', listener, true)

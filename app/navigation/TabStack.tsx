@@ -12,6 +12,8 @@ import { Pane } from '@/components/layout/Pane'
 import { Header } from '@/components/layout/header/Header'
 import { TabPanes } from '@/components/layout/tabs/TabPanes'
 import { EmptyState } from '@/components/ui/state/EmptyState'
+import { closedByEscape } from '@/components/ui/touchable/browser-events'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useIsWide } from '@/hooks/useIsWide'
 
 import { OutermostContext } from './navigation.context'
@@ -29,11 +31,17 @@ function StackedScreen({
 	route,
 	children
 }: PropsWithChildren<{ route: Route<string> }>) {
+	const { back } = useAppNavigation()
 	const isLowest = useNavigationState(
 		state => state.routes[1]?.key === route.key
 	)
 	return (
-		<Pane shown={useIsFocused()} className='flex-1 bg-canvas'>
+		<Pane
+			shown={useIsFocused()}
+			claimsFocus
+			{...closedByEscape(back)}
+			className='flex-1 bg-canvas'
+		>
 			<OutermostContext value={isLowest || isRailScreen(route.name)}>
 				<Boundary header={<Header title='Waxfold' />}>
 					{children}

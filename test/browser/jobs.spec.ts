@@ -77,8 +77,7 @@ test('by keyboard alone, an accountant collects five papers from three clients a
 	await test.step('request', async () => {
 		await press(button(page, /^Requests/), button(page, 'New request'))
 		await type(field(page, 'Documents'), PAPERS.join('\n'))
-		await press(...['Ben', 'Cy', 'Di'].map(name => checkbox(page, name)))
-		await press(button(page, 'Send'))
+		await press(button(page, 'Select all'), button(page, 'Send'))
 	})
 
 	await test.step('answer, with a scan', async () => {

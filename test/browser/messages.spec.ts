@@ -253,6 +253,13 @@ test('a new message shows as a badge and a toast, or a notification without cont
 	await expect(heading(page, 'Family')).toBeVisible()
 	await expect(tab(page, /Messages/).getByRole('img')).toBeHidden()
 
+	await tab(page, 'Documents').click()
+	await say(ben, id, 'Bring wine')
+	await button(page, 'Show').waitFor()
+	await tab(page, 'Messages').click()
+	await expect(tab(page, /Messages/).getByRole('img')).toBeHidden()
+	expect(await button(page, 'Show').count()).toBe(0)
+
 	await page.evaluate(`
 		window.notified = []
 		window.Notification = class {

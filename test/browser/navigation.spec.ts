@@ -1,6 +1,7 @@
 import { befriend } from '../support/client'
 import { row, storePdf } from './support/documents'
 import { PHONE, expect, test } from './support/fixtures'
+import { press } from './support/keyboard'
 import {
 	button,
 	dialog,
@@ -126,6 +127,25 @@ test('the keyboard reaches nothing under the screen in front, and returns to whe
 
 	await button(page, 'Back').press('Enter')
 	await expect(button(page, 'Contacts')).toBeFocused()
+})
+
+test('the keyboard moves into the opened row, and Esc returns to it, asking first of typed text', async ({
+	newUser
+}) => {
+	const { page, client } = await newUser('Ada')
+	for (const title of ['Lease', 'Will']) await storePdf(client, title)
+	await press(row(page, 'Will'))
+	await heading(page, 'Will').waitFor()
+	await page.keyboard.press('Tab')
+	await expect(button(page, 'Add version')).toBeFocused()
+
+	await press(button(page, 'Share'))
+	await fill(page, { Note: 'Half a thought' })
+	await button(page, 'Close').press('Escape')
+	await press(button(page, 'Discard'))
+	await expect(button(page, 'Share')).toBeFocused()
+	await page.keyboard.press('Escape')
+	await expect(row(page, 'Will')).toBeFocused()
 })
 
 test('the rail asks before it discards a half-filled form', async ({

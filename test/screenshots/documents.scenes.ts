@@ -153,7 +153,7 @@ export async function requests({ scene, newUser, newClient }) {
 		menuItem(ada.page, 'Import'),
 		await pdfsOf(['Passport, photo page'])
 	)
-	await text(ada.page, 'Ready to send').waitFor()
+	await text(ada.page, 'Ready to send · Passport').waitFor()
 	await scene(ada.page, 'fill-in')
 	await button(ada.page, 'Send').click()
 	await button(ada.page, 'Revoke').waitFor()

@@ -1,3 +1,4 @@
+import { previewPage } from '../browser/support/documents'
 import {
 	choosePhotos,
 	expectPages,
@@ -38,4 +39,16 @@ export async function scanning({ scene, newUser }) {
 	await button(page, 'Done').click()
 	await button(page, 'Delete page').first().click()
 	await scene(page, 'undo')
+
+	await choosePhotos(page, {
+		'IMG_3.jpg': await photo(3),
+		'IMG_4.jpg': await photo(4)
+	})
+	await expectPages(page, 4)
+	await scene(page, 'long')
+	await page.evaluate(() => navigator.serviceWorker.ready)
+	await page.context().setOffline(true)
+	await button(page, 'Save').click()
+	await previewPage(page, 1).waitFor()
+	await scene(page, 'waiting-to-upload')
 }

@@ -10,17 +10,20 @@ export const ShownContext = createContext(true)
 interface PaneProps extends ViewProps {
 	shown: boolean
 	claimsFocus?: boolean
+	/** While set, another pane looks after the keyboard's focus. */
+	lendsFocus?: boolean
 }
 
 /** While not shown it keeps its state and scroll position, out of reach of the keyboard and screen readers. */
 export function Pane({
 	shown,
 	claimsFocus = false,
+	lendsFocus,
 	className,
 	...props
 }: PaneProps) {
 	const isShown = use(ShownContext) && shown
-	const focus = usePaneFocus(isShown, claimsFocus)
+	const focus = usePaneFocus(isShown && !lendsFocus, claimsFocus)
 
 	return (
 		<ShownContext value={isShown}>

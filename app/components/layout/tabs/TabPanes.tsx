@@ -55,6 +55,7 @@ export function TabPanes({
 		<Pane role='main' shown={useIsFocused()} className='flex-1 flex-row'>
 			<Pane
 				shown={isSplit || !showsStack}
+				lendsFocus={stacked.length > 0}
 				className={cn(
 					'border-line',
 					isWide

@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useMenu } from '@/hooks/useMenu'
 import { useSession } from '@/hooks/useSession'
 
+import { hasPreview } from '@/libs/file-type'
 import { errorOf } from '@/services/documents/document-errors'
 import type { DocumentView } from '@/store/documents/document-view'
 import { cn } from '@/utils/cn'
@@ -49,6 +50,7 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 	const { title, problem, current } = document
 	const version =
 		document.versions.find(({ id }) => id === olderId) ?? current
+	const canEnlarge = !problem && !!version && hasPreview(version.type)
 	const isViewOnly = document.access?.permission === 'view'
 	useEffect(
 		() => (isViewOnly ? platform.screenGuard.blockCapture() : undefined),
@@ -98,7 +100,11 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 				/>
 			)}
 			<View className='flex-1 flex-row'>
-				<Pane shown={hasPanel || !wantsDetails} className='flex-1'>
+				<Pane
+					lendsFocus
+					shown={hasPanel || !wantsDetails}
+					className='flex-1'
+				>
 					{problem ? (
 						<FileError error={errorOf(problem)} />
 					) : (
@@ -111,7 +117,7 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 						)
 					)}
 					<UploadNote document={document} />
-					{hasPanel && (
+					{hasPanel && canEnlarge && (
 						<IconButton
 							label={isEnlarged ? 'Show details' : 'Hide details'}
 							icon={isEnlarged ? Minimize : Maximize}
@@ -122,7 +128,7 @@ export function OpenDocument({ document }: { document: DocumentView }) {
 						/>
 					)}
 				</Pane>
-				{(hasPanel ? !isEnlarged : wantsDetails) && (
+				{(hasPanel ? !(isEnlarged && canEnlarge) : wantsDetails) && (
 					<View
 						className={cn(
 							'bg-canvas',

@@ -1,8 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
-import { View } from 'react-native'
 
-import { Icon } from '@/components/ui/icon/Icon'
-import { Text } from '@/components/ui/text/Text'
+import { FloatingNote } from '@/components/ui/banner/FloatingNote'
 import { useAppSelector } from '@/hooks/useAppSelector'
 
 import type { DocumentView } from '@/store/documents/document-view'
@@ -17,9 +15,10 @@ export function UploadNote({ document }: { document: DocumentView }) {
 	)
 	if (!upload) return null
 	return (
-		<View className='absolute top-3 flex-row items-center gap-2 self-center rounded-full border border-line bg-surface px-3.5 py-2'>
-			<Icon icon={CloudUpload} tone='link' size={16} />
-			<Text variant='caption'>{wordUpload(progress)}</Text>
-		</View>
+		<FloatingNote
+			icon={CloudUpload}
+			message={wordUpload(progress)}
+			className='top-3'
+		/>
 	)
 }

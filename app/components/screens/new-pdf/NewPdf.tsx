@@ -47,27 +47,21 @@ export function NewPdf({
 		</View>
 	)
 
-	const addButtons = (
-		<View className='flex-row gap-3'>
-			<Button
-				label='Camera'
-				icon={Camera}
-				variant='quiet'
-				className='flex-1'
-				onPress={() => add.fromCamera()}
-			/>
-			<Button
-				label='Photos'
-				icon={Images}
-				variant='quiet'
-				className='flex-1'
-				onPress={() => add.fromPhotos()}
-			/>
-		</View>
-	)
+	const addButtons = [
+		{ label: 'Camera', icon: Camera, onPress: () => add.fromCamera() },
+		{ label: 'Photos', icon: Images, onPress: () => add.fromPhotos() }
+	].map(source => (
+		<Button
+			key={source.label}
+			variant='quiet'
+			disabled={form.busy}
+			className='grow px-2'
+			{...source}
+		/>
+	))
 	const footer = (
 		<View className={cn('gap-3 pb-2', pages.length > 0 && 'pt-3')}>
-			{!isLong && addButtons}
+			{!isLong && <View className='flex-row gap-3'>{addButtons}</View>}
 			<PdfOptions target={target} />
 		</View>
 	)
@@ -88,8 +82,13 @@ export function NewPdf({
 			</View>
 			<View className={cn(COLUMN, 'gap-2 pb-4 pt-2')}>
 				<IncomingPhotos draft={draft} />
-				{isLong && !form.busy && addButtons}
-				<SubmitButton form={form} label='Save' icon={Lock} />
+				<SubmitButton
+					form={form}
+					label='Save'
+					icon={Lock}
+					className='px-2'
+					beside={isLong && addButtons}
+				/>
 			</View>
 		</Screen>
 	)

@@ -52,6 +52,7 @@ export function NewRequest({ route: { params } }: ScreenProps<'NewRequest'>) {
 			/>
 			<PeopleSection
 				title='To'
+				offersAll
 				options={people.map(contactOption)}
 				selected={selected}
 				onChange={setSelected}

@@ -9,11 +9,18 @@ export const onKeys = (handlers: Record<string, KeyHandler>) =>
 		web: {
 			onKeyDown(event: KeyboardEvent<HTMLElement>) {
 				const handler = handlers[event.key]
-				if (!handler) return
+				if (!handler || event.defaultPrevented) return
 				event.preventDefault()
 				handler(event)
 			}
 		}
+	})
+
+/** Props for a view that Esc closes. It waits for the key's release, which would dismiss a question. */
+export const closedByEscape = (close: () => void) =>
+	onKeys({
+		Escape: () =>
+			document.addEventListener('keyup', () => close(), { once: true })
 	})
 
 /** Props for a view with its own menu on a right click, or on the keyboard's menu key. */

@@ -1,7 +1,9 @@
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { ScrollView, View, useWindowDimensions } from 'react-native'
 
 import { Screen } from '@/components/layout/Screen'
+import { FloatingNote } from '@/components/ui/banner/FloatingNote'
 import { Button } from '@/components/ui/button/Button'
 import { LoadingState } from '@/components/ui/state/LoadingState'
 import { Text } from '@/components/ui/text/Text'
@@ -94,6 +96,13 @@ export function CropPage({ route }: ScreenProps<'CropPage'>) {
 						<PrintPreview scan={page.scan} />
 					) : (
 						<CropStage page={page} scan={page.scan} />
+					)}
+					{page.scan?.unchecked && !previewing && (
+						<FloatingNote
+							icon={WandSparkles}
+							message='Try Auto, or drag the corners'
+							className='bottom-14'
+						/>
 					)}
 				</View>
 				<ScrollView

@@ -50,7 +50,7 @@ export function PageRow({
 				className='flex-row items-center'
 			>
 				<View
-					className='w-11 items-center justify-center self-stretch web:cursor-grab web:touch-none'
+					className='w-11 items-center justify-center self-stretch web:cursor-grab web:touch-none web:max-[359px]:w-6'
 					{...grip}
 				>
 					<Icon icon={GripVertical} size={18} />
