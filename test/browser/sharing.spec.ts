@@ -194,6 +194,8 @@ test('“Shared with me” marks what is new, and follows the owner’s terms', 
 	await button(page, 'More').click()
 	await menuItem(page, 'Remove from my list').click()
 	await button(dialog(page), 'Remove').click()
+	await text(page, 'Nothing shared with you yet').waitFor()
+	await radio(page, 'Mine').click()
 	await expect(row(page, 'Lease')).toContainText('1 version')
 	await expect(
 		text(ann.page, 'Only you can open this document')
