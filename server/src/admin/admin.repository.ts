@@ -22,11 +22,12 @@ export const listUsers = (db: Queries) =>
 		.from(users)
 		.orderBy(users.email)
 
-export async function* storedBlobs(db: Queries) {
+export async function* storedBlobs(db: Queries, atOnce: number) {
 	let after: string | undefined = ''
 	while (after !== undefined) {
 		const page = await pageOfBlobs(db, after)
-		yield* page
+		for (let at = 0; at < page.length; at += atOnce)
+			yield page.slice(at, at + atOnce)
 		after = page[PAGE - 1]?.key
 	}
 }

@@ -7,6 +7,9 @@ import { createFolderStore } from '../blobs/folder-store'
 import type { Services } from '../services'
 import { type ListedBlob, isStillStored, storedBlobs } from './admin.repository'
 
+/** Each is held in memory, and may be 50 MB. */
+const AT_ONCE = 4
+
 type Fault = 'missing' | 'damaged' | null
 
 export type BlobReports = AsyncIterable<ListedBlob & { fault: Fault }>
@@ -36,11 +39,14 @@ export function createBlobChores({ blobs, db }: Services) {
 	async function* each(
 		chore: (blob: ListedBlob) => Promise<Fault>
 	): BlobReports {
-		for await (const blob of storedBlobs(db)) {
-			const fault = await chore(blob)
-			// Its owner may have deleted it since it was listed.
-			if (!fault || (await isStillStored(db, blob.key)))
-				yield { ...blob, fault }
+		for await (const batch of storedBlobs(db, AT_ONCE)) {
+			const reports = await Promise.all(
+				batch.map(async blob => ({ ...blob, fault: await chore(blob) }))
+			)
+			for (const report of reports)
+				// Its owner may have deleted it since it was listed.
+				if (!report.fault || (await isStillStored(db, report.key)))
+					yield report
 		}
 	}
 
