@@ -87,19 +87,20 @@ export async function signIn(page: Page, login: Login, address = '/') {
 	await unlock(page, login.passphrase)
 }
 
+export const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
+	page.evaluate(state => {
+		Object.defineProperties(document, {
+			visibilityState: { value: state, configurable: true },
+			hidden: { value: state === 'hidden', configurable: true }
+		})
+		document.dispatchEvent(new Event('visibilitychange'))
+	}, state)
+
 /** Hides the tab for this long. The page needs `page.clock.install()` first. */
 export async function leaveFor(page: Page, minutes: number) {
-	const become = (state: string) =>
-		page.evaluate(state => {
-			Object.defineProperties(document, {
-				visibilityState: { value: state, configurable: true },
-				hidden: { value: state === 'hidden', configurable: true }
-			})
-			document.dispatchEvent(new Event('visibilitychange'))
-		}, state)
-	await become('hidden')
+	await setVisibility(page, 'hidden')
 	await page.clock.fastForward(minutes * 60_000)
-	await become('visible')
+	await setVisibility(page, 'visible')
 }
 
 export async function expectAccessible(page: Page, scene = 'the page') {
