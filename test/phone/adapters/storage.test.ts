@@ -132,3 +132,18 @@ describe('blobs', () => {
 		await expect(blobs.remove('missing')).resolves.toBeUndefined()
 	})
 })
+
+test('records and blobs are found where the first release put them', async () => {
+	for (const path of [
+		'records/current/state_2fmessage_44rafts',
+		'blobs/scan.1'
+	]) {
+		const file = new File(Paths.document, path)
+		file.create({ intermediates: true })
+		file.write('kept')
+	}
+	expect(await contents(createRecords())).toEqual({
+		'state/messageDrafts': 'kept'
+	})
+	expect(await blobs.list()).toEqual([{ name: 'scan.1', size: 4 }])
+})
