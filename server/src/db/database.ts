@@ -36,8 +36,7 @@ export type Transaction = Queries & {
 	afterCommit(step: () => unknown): void
 }
 
-/** Inside `work`, query only through `tx`: waiting for a second connection can exhaust the pool. */
-export async function transact<T>(
+async function transactOnce<T>(
 	db: Database,
 	work: (tx: Transaction) => Promise<T>
 ): Promise<T> {
@@ -54,4 +53,29 @@ export async function transact<T>(
 	client.release()
 	for (const step of steps) await step()
 	return result
+}
+
+const DEADLOCK = '40P01'
+const TRIES = 3
+
+const isDeadlock = (error: unknown) =>
+	error instanceof DrizzleQueryError &&
+	error.cause instanceof pg.DatabaseError &&
+	error.cause.code === DEADLOCK
+
+/**
+ * `work` runs again if PostgreSQL ends it to break a deadlock. Inside it, query only
+ * through `tx`: waiting for a second connection can exhaust the pool.
+ */
+export async function transact<T>(
+	db: Database,
+	work: (tx: Transaction) => Promise<T>
+): Promise<T> {
+	for (let tries = 1; ; tries++) {
+		try {
+			return await transactOnce(db, work)
+		} catch (error) {
+			if (!isDeadlock(error) || tries === TRIES) throw error
+		}
+	}
 }
