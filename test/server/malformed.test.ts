@@ -144,6 +144,13 @@ test('text that only looks unstorable is stored as it is', async () => {
 	).toBe(name)
 })
 
+/** A token with its signature in the one spelling that the server writes. */
+const canonical = token =>
+	typeof token === 'string' &&
+	token.replace(/[^.]*$/, signature =>
+		Buffer.from(signature, 'base64url').toString('base64url')
+	)
+
 test('a malformed or oversized frame at worst closes its own socket', async () => {
 	const token = owner.session.api.tokens.access()
 	const valid = [
@@ -153,6 +160,8 @@ test('a malformed or oversized frame at worst closes its own socket', async () =
 	const frames = [
 		...valid
 			.flatMap(frame => mutationsOf(frame, knownIds))
+			// The token is random, so a near miss of it is now and then the token itself.
+			.filter(frame => canonical(frame.token) !== token)
 			.map(frame => JSON.stringify(frame)),
 		...NOT_JSON,
 		...sample(fc.uint8Array(), 10)
@@ -171,8 +180,6 @@ test('a malformed or oversized frame at worst closes its own socket', async () =
 			bystander.say({ type: 'ping' })
 			await bystander.answered()
 		}
-	// The token is random, so a near miss of it is now and then the token itself.
-	outcomes.delete('{"type":"ready"}')
 	// Not UTF-8, not a frame, too large, not signed in, or harmless.
 	expect([...outcomes].sort()).toEqual([
 		'1007',
